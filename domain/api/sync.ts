@@ -1,0 +1,23 @@
+import type { Change } from '../records';
+
+export const MAX_SYNC_CHANGE_COUNT = 500;
+export const MAX_SYNC_BODY_BYTES = 2 * 1024 * 1024;
+export const MAX_PHOTO_BYTES = 2 * 1024 * 1024;
+
+export interface SyncRequest {
+  cursor: string | null;
+  changes: Change[];
+}
+
+export interface RejectedChange {
+  recordType: string;
+  id: string;
+  reason: string;
+}
+
+export interface SyncResponse {
+  cursor: string;
+  changes: Change[];
+  hasMore: boolean;
+  rejectedChanges: RejectedChange[];
+}

@@ -1,0 +1,2 @@
+export * from './assistantRequest';
+export * from './chatMessage';

@@ -1,0 +1,38 @@
+import type { CalendarDate } from '../dates';
+import type { MoveChildMetadata } from '../records/recordMetadata';
+
+export const COST_CATEGORIES = [
+  'movers',
+  'supplies',
+  'deposits',
+  'travel',
+  'utilities',
+  'tips',
+  'other',
+] as const;
+export type CostCategory = (typeof COST_CATEGORIES)[number];
+
+export const COST_CATEGORY_LABELS: Record<CostCategory, string> = {
+  movers: 'Movers',
+  supplies: 'Supplies',
+  deposits: 'Deposits',
+  travel: 'Travel',
+  utilities: 'Utilities',
+  tips: 'Tips',
+  other: 'Other',
+};
+
+/** Amounts are integer hundredths of the move's currency. */
+export interface Cost extends MoveChildMetadata {
+  title: string;
+  category: CostCategory;
+  estimatedCents: number;
+  paidCents: number;
+  refundable: boolean;
+  refunded: boolean;
+  /** The part of `paidCents` that a partial refund did not return. */
+  withheldCents: number;
+  date: CalendarDate;
+}
+
+export type CostSuggestion = Pick<Cost, 'title' | 'category' | 'refundable'>;

@@ -1,0 +1,21 @@
+import type { MoveChildMetadata } from '../records/recordMetadata';
+
+export const ESSENTIAL_CATEGORIES = [
+  'personal',
+  'sleep',
+  'kitchen',
+  'bathroom',
+  'tools',
+  'kids',
+  'pets',
+] as const;
+export type EssentialCategory = (typeof ESSENTIAL_CATEGORIES)[number];
+
+/** The stored row of a custom item, or of an edited default item (id `<moveId>:<defaultKey>`). */
+export interface EssentialItemRecord extends MoveChildMetadata {
+  /** Null for a custom item. */
+  defaultKey: string | null;
+  category: EssentialCategory;
+  name: string;
+  packed: boolean;
+}

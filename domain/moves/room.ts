@@ -1,0 +1,42 @@
+import type { MoveChildMetadata } from '../records/recordMetadata';
+
+export const ROOM_TYPES = [
+  'kitchen',
+  'livingRoom',
+  'diningRoom',
+  'bedroom',
+  'kidsRoom',
+  'guestRoom',
+  'bathroom',
+  'office',
+  'laundry',
+  'garage',
+  'storage',
+  'outdoor',
+  'other',
+] as const;
+export type RoomType = (typeof ROOM_TYPES)[number];
+
+/** Token names; the theme maps each to a light, a dark and a print color. */
+export const ROOM_COLORS = [
+  'green',
+  'violet',
+  'blue',
+  'pink',
+  'teal',
+  'orange',
+  'olive',
+  'gray',
+] as const;
+export type RoomColor = (typeof ROOM_COLORS)[number];
+
+export const MAX_ROOM_NAME_LENGTH = 30;
+
+export interface Room extends MoveChildMetadata {
+  name: string;
+  color: RoomColor;
+  roomType: RoomType;
+  /** True for a room of the old home, which gets a packing task. */
+  isOrigin: boolean;
+  sortIndex: number;
+}

@@ -1,0 +1,2 @@
+export * from './taskTemplate';
+export * from './taskTemplates';

@@ -1,0 +1,3 @@
+import type { TaskTemplate } from './taskTemplate';
+
+export const TASK_TEMPLATES: readonly TaskTemplate[] = [];

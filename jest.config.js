@@ -1,0 +1,42 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@expo',
+  'expo',
+  '@gorhom',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'react-error-boundary',
+  'jose',
+  'stemmer',
+];
+
+const transformIgnorePatterns = [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`];
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/mobile/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts' },
+    setupFilesAfterEnv: ['<rootDir>/mobile/__tests__/support/jestSetup.ts'],
+    transformIgnorePatterns,
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{domain,server,dev,integration}/**/*.test.ts'],
+      transformIgnorePatterns,
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
