@@ -1,0 +1,58 @@
+import {
+  ImageManipulator,
+  type ImageManipulatorContext,
+  type ImageRef,
+  type ImageResult,
+  SaveFormat,
+} from 'expo-image-manipulator';
+import { type PhotoVariant, UnreadableImageError } from './photoStorage';
+
+interface ImageSize {
+  width: number;
+  height: number;
+}
+
+const MAX_LONG_EDGE_PIXELS: Record<PhotoVariant, number> = { full: 1280, thumbnail: 200 };
+const JPEG_QUALITY = 0.7;
+
+/**
+ * Encodes the image at `sourceUri` as a temporary JPEG, which the caller moves or deletes. The
+ * decoder applies the EXIF orientation, and the encoder copies no metadata, such as the location.
+ */
+export async function resizePhoto(sourceUri: string, variant: PhotoVariant): Promise<ImageResult> {
+  const sourceImage = await decodeImage(sourceUri);
+  let resizedImage: ImageRef | undefined;
+  try {
+    const size = limitLongEdge(sourceImage, MAX_LONG_EDGE_PIXELS[variant]);
+    resizedImage = await renderImage(ImageManipulator.manipulate(sourceImage).resize(size));
+    return await resizedImage.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  } finally {
+    // A 12-megapixel bitmap would hold 48 MB of native memory until garbage collection.
+    sourceImage.release();
+    resizedImage?.release();
+  }
+}
+
+async function decodeImage(sourceUri: string): Promise<ImageRef> {
+  try {
+    return await renderImage(ImageManipulator.manipulate(sourceUri));
+  } catch (cause) {
+    throw new UnreadableImageError(sourceUri, { cause });
+  }
+}
+
+async function renderImage(context: ImageManipulatorContext): Promise<ImageRef> {
+  try {
+    return await context.renderAsync();
+  } finally {
+    context.release();
+  }
+}
+
+function limitLongEdge({ width, height }: ImageSize, maxLongEdge: number): ImageSize {
+  const scale = Math.min(maxLongEdge / Math.max(width, height), 1);
+  return {
+    width: Math.max(Math.round(width * scale), 1),
+    height: Math.max(Math.round(height * scale), 1),
+  };
+}
