@@ -1,1 +1,2 @@
+export * from './defaultEssentials';
 export * from './essentialItem';
