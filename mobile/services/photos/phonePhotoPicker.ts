@@ -4,6 +4,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { hasErrorCode } from '../hasErrorCode';
 import type { PhotoPicker, PhotoPickResult } from './photoPicker';
 
 export const phonePhotoPicker: PhotoPicker = {
@@ -12,7 +13,15 @@ export const phonePhotoPicker: PhotoPicker = {
     if (!permission.granted) {
       return { status: 'denied' };
     }
-    return convertResult(await launchCameraAsync({ mediaTypes: 'images' }), 1);
+    try {
+      return convertResult(await launchCameraAsync({ mediaTypes: 'images' }), 1);
+    } catch (error) {
+      // On Android 9 and earlier, the launch also requests the storage permission.
+      if (hasErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS')) {
+        return { status: 'denied' };
+      }
+      throw error;
+    }
   },
 
   // The system photo picker runs outside the app and needs no permission on either platform.

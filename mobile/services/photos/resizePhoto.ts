@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import {
   ImageManipulator,
   type ImageManipulatorContext,
@@ -15,19 +16,25 @@ interface ImageSize {
 const MAX_LONG_EDGE_PIXELS: Record<PhotoVariant, number> = { full: 1280, thumbnail: 200 };
 const JPEG_QUALITY = 0.7;
 
+/** A decoded 12-megapixel photo takes 48 MB of native memory, so only one is held at a time. */
+const decoderMutex = new Mutex();
+
 /**
  * Encodes the image at `sourceUri` as a temporary JPEG, which the caller moves or deletes. The
  * decoder applies the EXIF orientation, and the encoder copies no metadata, such as the location.
  */
-export async function resizePhoto(sourceUri: string, variant: PhotoVariant): Promise<ImageResult> {
+export function resizePhoto(sourceUri: string, variant: PhotoVariant): Promise<ImageResult> {
+  return decoderMutex.runExclusive(() => encodeJpeg(sourceUri, MAX_LONG_EDGE_PIXELS[variant]));
+}
+
+async function encodeJpeg(sourceUri: string, maxLongEdge: number): Promise<ImageResult> {
   const sourceImage = await decodeImage(sourceUri);
   let resizedImage: ImageRef | undefined;
   try {
-    const size = limitLongEdge(sourceImage, MAX_LONG_EDGE_PIXELS[variant]);
+    const size = limitLongEdge(sourceImage, maxLongEdge);
     resizedImage = await renderImage(ImageManipulator.manipulate(sourceImage).resize(size));
     return await resizedImage.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   } finally {
-    // A 12-megapixel bitmap would hold 48 MB of native memory until garbage collection.
     sourceImage.release();
     resizedImage?.release();
   }

@@ -1,0 +1,4 @@
+/** Tests the `code` with which an Expo native module rejects. */
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return typeof error === 'object' && error !== null && 'code' in error && error.code === code;
+}
