@@ -7,6 +7,7 @@ import type {
 } from '@boxturtle/mobile/services/billing/billing';
 import type { KeyValueStorage } from '@boxturtle/mobile/services/storage/keyValueStorage';
 
+import { createEmitter } from './emitter';
 import { formatFakeToken, isFakePurchaseExpired, parseFakeToken } from './fakePurchase';
 
 export type FakePurchaseOutcome = 'succeed' | 'cancel' | 'fail' | 'pending';
@@ -39,16 +40,12 @@ function getPlan(productId: string): Plan {
 }
 
 export function createFakeBilling(storage: KeyValueStorage): FakeBilling {
-  const listeners = new Set<() => void>();
+  const transactionEmitter = createEmitter<void>();
   let nextOutcome: FakePurchaseOutcome = 'succeed';
   let isStoreReachable = true;
 
   function assertReachable(): void {
     if (!isStoreReachable) throw new Error('fake store is unreachable');
-  }
-
-  function notifyListeners(): void {
-    listeners.forEach((listener) => listener());
   }
 
   async function savePurchase({ productId, period }: Plan): Promise<void> {
@@ -103,10 +100,7 @@ export function createFakeBilling(storage: KeyValueStorage): FakeBilling {
       assertReachable();
       return PLANS;
     },
-    subscribeToTransactions(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribeToTransactions: transactionEmitter.subscribe,
     async openSubscriptionPage() {
       assertReachable();
     },
@@ -118,17 +112,17 @@ export function createFakeBilling(storage: KeyValueStorage): FakeBilling {
     },
     async grantPremium() {
       await savePurchase(getPlan(YEARLY_PRODUCT_ID));
-      notifyListeners();
+      transactionEmitter.emit();
     },
     async completePendingPurchase() {
       const productId = await storage.getItem(PENDING_PRODUCT_KEY);
       if (productId === null) return;
       await savePurchase(getPlan(productId));
-      notifyListeners();
+      transactionEmitter.emit();
     },
     async expirePremium() {
       await storage.removeItem(PURCHASE_TOKEN_KEY);
-      notifyListeners();
+      transactionEmitter.emit();
     },
   };
 }

@@ -1,4 +1,5 @@
 import { createFakeBilling } from '../fakeBilling';
+import { createMemoryStorage } from '../memoryStorage';
 import { verifyFakePurchase } from '../verifyFakePurchase';
 
 const MONTHLY = 'boxturtle.premium.monthly';
@@ -10,12 +11,7 @@ let billing;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-03-01T00:00:00Z') });
-  const values = new Map();
-  storage = {
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-    removeItem: async (key) => void values.delete(key),
-  };
+  storage = createMemoryStorage();
   billing = createFakeBilling(storage);
 });
 
