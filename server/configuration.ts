@@ -1,4 +1,5 @@
-import { number, object, string, ValidationError, type StringSchema } from 'yup';
+import pickBy from 'lodash/pickBy';
+import { number, object, string, ValidationError } from 'yup';
 
 export interface Configuration {
   databaseUrl: string;
@@ -15,13 +16,13 @@ const MIN_AUTH_SECRET_LENGTH = 32;
 const MISSING_MESSAGE = '${path} is not set';
 const PORT_MESSAGE = 'PORT must be an integer between 0 and 65535';
 
-function createUrlSchema(pattern: RegExp, message: string): StringSchema<string> {
-  return string().required(MISSING_MESSAGE).matches(pattern, { message, excludeEmptyString: true });
-}
-
 const environmentSchema = object({
-  DATABASE_URL: createUrlSchema(/^postgres(ql)?:\/\//, '${path} must be a postgres:// URL'),
-  SMTP_URL: createUrlSchema(/^smtps?:\/\//, '${path} must be an smtp:// or smtps:// URL'),
+  DATABASE_URL: string()
+    .required(MISSING_MESSAGE)
+    .matches(/^postgres(ql)?:\/\//, '${path} must be a postgres:// URL'),
+  SMTP_URL: string()
+    .required(MISSING_MESSAGE)
+    .matches(/^smtps?:\/\//, '${path} must be an smtp:// or smtps:// URL'),
   MAIL_FROM: string().required(MISSING_MESSAGE),
   AUTH_SECRET: string().required(MISSING_MESSAGE).min(MIN_AUTH_SECRET_LENGTH),
   PORT: number()
@@ -34,10 +35,10 @@ const environmentSchema = object({
   TRUSTED_PROXIES: string(),
 });
 
-/** Throws one error that names every missing or invalid variable, and none of their values. */
+/** Throws one error that names every missing, empty or invalid variable, without its value. */
 export function readConfiguration(environment: NodeJS.ProcessEnv): Configuration {
   try {
-    const variables = environmentSchema.validateSync({ ...environment }, { abortEarly: false });
+    const variables = environmentSchema.validateSync(pickBy(environment), { abortEarly: false });
     return {
       databaseUrl: variables.DATABASE_URL,
       smtpUrl: variables.SMTP_URL,

@@ -10,6 +10,7 @@ import { registerHealthRoute } from './database/healthRoute';
 import { runMigrations } from './database/runMigrations';
 import { registerEntitlementRoutes } from './entitlements/entitlementRoutes';
 import type { PurchaseVerifier } from './entitlements/purchaseVerifier';
+import { drainConnectionsOnClose } from './http/drainConnections';
 import { handleError, handleUnknownRoute } from './http/errorHandlers';
 import { createLoggerOptions, type LogOptions } from './http/logging';
 import { DEFAULT_LIMITS, type ServerLimits } from './limits';
@@ -55,6 +56,7 @@ export function createServer(dependencies: ServerDependencies): FastifyInstance 
 
   server.addHook('onReady', () => runMigrations(database));
   server.addHook('onClose', () => database.$client.end());
+  drainConnectionsOnClose(server);
   scheduleCleanup(server, context);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);

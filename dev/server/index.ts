@@ -1,5 +1,5 @@
-import { closeOnSignal } from '@boxturtle/server/closeOnSignal';
 import { formatStartupError } from '@boxturtle/server/errorDetails';
+import { closeOnSignal, exitWithStartupError } from '@boxturtle/server/processLifecycle';
 import { createDevServer } from './createDevServer';
 import { createDatabaseIfMissing, getLocalDatabaseUrl } from './postgres';
 import { startSmtpServer } from './startSmtpServer';
@@ -31,7 +31,4 @@ async function startDevServer(): Promise<void> {
   console.log(`Server listening at ${url}; sign-in codes are printed here.`);
 }
 
-startDevServer().catch((error: unknown) => {
-  console.error(`Server failed to start: ${formatStartupError(error)}`);
-  process.exit(1);
-});
+startDevServer().catch(exitWithStartupError);

@@ -1,8 +1,10 @@
-import type { CalendarDate } from '../dates';
-import type { MoveType } from '../moves';
+import { array, number, object, string, type ObjectSchema } from 'yup';
+import { isCalendarDate, type CalendarDate } from '../dates';
+import { MOVE_TYPES, type MoveType } from '../moves';
 
 export const MAX_QUESTION_LENGTH = 1000;
 export const DAILY_QUESTION_LIMIT = 50;
+const MAX_OPEN_TASK_KEY_COUNT = 1000;
 
 /** The body of `POST /assistant`. */
 export interface AssistantRequest {
@@ -20,3 +22,21 @@ export interface AssistantRequest {
 export interface AssistantResponse {
   text: string;
 }
+
+const calendarDateSchema = string().test(
+  'calendarDate',
+  '${path} must be a date as YYYY-MM-DD',
+  (value) => value === undefined || isCalendarDate(value),
+);
+
+export const assistantRequestSchema: ObjectSchema<AssistantRequest> = object({
+  text: string()
+    .trim()
+    .required('Type a question first')
+    .max(MAX_QUESTION_LENGTH, 'Keep your question to 1,000 characters'),
+  type: string().required().oneOf(MOVE_TYPES),
+  date: calendarDateSchema.required(),
+  percentDone: number().required().min(0).max(100),
+  clientDate: calendarDateSchema,
+  openTaskKeys: array(string().required()).max(MAX_OPEN_TASK_KEY_COUNT),
+});
