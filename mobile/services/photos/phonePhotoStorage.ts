@@ -78,7 +78,7 @@ export function openPhonePhotoStorage(directoryName: string): PhotoStorage {
     async listPhotoIds() {
       const directory = getDirectory('full');
       const files = directory.exists ? directory.list() : [];
-      return files.map((file) => Paths.basename(file, FILE_EXTENSION));
+      return files.map((file) => file.name.slice(0, -FILE_EXTENSION.length));
     },
     async deletePhoto(photoId) {
       deleteFile(getFile(photoId, 'full').uri);
