@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { eq, lte } from 'drizzle-orm';
-import type { QueryExecutor } from '../database/database';
+import { eq, lte, sql } from 'drizzle-orm';
+import { defineQuery, type QueryExecutor } from '../database/database';
 import { sessions } from '../database/schema';
 import { addMilliseconds, DAY_MS } from '../time';
 
@@ -8,6 +8,14 @@ export type Session = typeof sessions.$inferSelect;
 
 const TOKEN_BYTE_COUNT = 32;
 const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
+
+const getSessionQuery = defineQuery((executor) =>
+  executor
+    .select()
+    .from(sessions)
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('select_session'),
+);
 
 function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
@@ -30,14 +38,18 @@ export async function resumeSession(
   token: string,
   now: Date,
 ): Promise<Session | undefined> {
-  const matchesToken = eq(sessions.tokenHash, hashToken(token));
-  const [session] = await executor.select().from(sessions).where(matchesToken);
+  const tokenHash = hashToken(token);
+  const [session] = await getSessionQuery(executor).execute({ tokenHash });
   if (!session) return undefined;
 
   const idleMs = now.getTime() - session.lastUsedAt.getTime();
   if (idleMs >= SESSION_IDLE_TIMEOUT_MS) return undefined;
-  if (idleMs >= DAY_MS)
-    await executor.update(sessions).set({ lastUsedAt: now }).where(matchesToken);
+  if (idleMs >= DAY_MS) {
+    await executor
+      .update(sessions)
+      .set({ lastUsedAt: now })
+      .where(eq(sessions.tokenHash, tokenHash));
+  }
   return session;
 }
 

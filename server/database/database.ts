@@ -1,7 +1,8 @@
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
+import memoize from 'lodash/memoize';
 import noop from 'lodash/noop';
-import { Pool } from 'pg';
+import { Pool, type PoolClient } from 'pg';
 
 export type Database = NodePgDatabase & { $client: Pool };
 
@@ -32,6 +33,21 @@ export function openDatabase(
   return drizzle(pool);
 }
 
+function memoizeWeakly<Key extends object, Value>(
+  createValue: (key: Key) => Value,
+): (key: Key) => Value {
+  return Object.assign(memoize(createValue), { cache: new WeakMap() });
+}
+
+/** Builds a prepared query once per executor: building costs Drizzle more than executing. */
+export function defineQuery<Query>(
+  buildQuery: (executor: QueryExecutor) => Query,
+): (executor: QueryExecutor) => Query {
+  return memoizeWeakly(buildQuery);
+}
+
+const getClientExecutor = memoizeWeakly((client: PoolClient) => drizzle(client));
+
 /** Replaces `database.transaction`, which never releases its connection when BEGIN fails. */
 export async function runTransaction<Result>(
   database: Database,
@@ -39,7 +55,8 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    return await drizzle(client).transaction(operation);
+    const executor = getClientExecutor(client);
+    return await executor.transaction(() => operation(executor));
   } finally {
     client.release();
   }

@@ -41,10 +41,11 @@ export const MIGRATIONS: readonly string[] = [
     byte_count integer not null,
     move_id text,
     box_id text,
-    -- id comes first so that the planner never uses this index to scan all records of a user.
-    primary key (id, user_id, record_type)
+    primary key (user_id, id, record_type)
   );
-  create unique index records_user_id_version on records (user_id, version);
+  -- The predicate holds for every row. It hides this index from lookups by id, for which the planner
+  -- would otherwise scan a whole account whose size its statistics underestimate.
+  create unique index records_user_id_version on records (user_id, version) where version > 0;
 
   create table pushes (
     user_id uuid not null references users on delete cascade,

@@ -1,18 +1,16 @@
-import { randomUUID } from 'node:crypto';
 import type { Change } from '@boxturtle/domain';
-import { eq } from 'drizzle-orm';
 import { getUser, lockUser, type User } from '../auth/users';
-import { runTransaction, type QueryExecutor } from '../database/database';
-import { pushes, users } from '../database/schema';
+import { runTransaction } from '../database/database';
 import type { ServerContext } from '../serverContext';
 import { assertCursorIsKnown, type Cursor } from './cursor';
-import { findRecords, saveRecords } from './recordQueries';
+import { findRecords } from './recordQueries';
 import {
   createEmptyResolution,
   deduplicateChanges,
   resolveConflicts,
   type ConflictResolution,
 } from './resolveConflicts';
+import { savePush } from './savePush';
 
 export interface PushResult extends ConflictResolution {
   /** The user's `syncVersion` before this push. */
@@ -23,26 +21,6 @@ export interface PushResult extends ConflictResolution {
 
 function getLatestCursor(user: User): Cursor {
   return { version: user.syncVersion, pushId: user.latestPushId };
-}
-
-/** Writes the accepted changes and returns the latest cursor. `user` must be locked. */
-async function savePush(
-  transaction: QueryExecutor,
-  user: User,
-  { acceptedChanges, newRecordCount }: ConflictResolution,
-  now: Date,
-): Promise<Cursor> {
-  if (acceptedChanges.length === 0) return getLatestCursor(user);
-  const pushId = randomUUID();
-  const version = user.syncVersion + acceptedChanges.length;
-  const recordCount = user.recordCount + newRecordCount;
-  await saveRecords(transaction, user.id, acceptedChanges, user.syncVersion + 1, now);
-  await transaction.insert(pushes).values({ userId: user.id, id: pushId, createdAt: now });
-  await transaction
-    .update(users)
-    .set({ syncVersion: version, latestPushId: pushId, recordCount })
-    .where(eq(users.id, user.id));
-  return { version, pushId };
 }
 
 /**
@@ -73,7 +51,10 @@ export async function pushChanges(
     const storedRecords = await findRecords(transaction, userId, uniqueChanges);
     const maxNewRecordCount = limits.recordsPerUser - user.recordCount;
     const resolution = resolveConflicts(uniqueChanges, storedRecords, maxNewRecordCount);
-    const latestCursor = await savePush(transaction, user, resolution, getNow());
+    const latestCursor =
+      resolution.acceptedChanges.length > 0
+        ? await savePush(transaction, user, resolution, getNow())
+        : getLatestCursor(user);
     return { ...resolution, previousVersion: user.syncVersion, latestCursor };
   });
 }

@@ -1,8 +1,7 @@
 import { MAX_SYNC_BODY_BYTES, MAX_SYNC_CHANGE_COUNT, type Change } from '@boxturtle/domain';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
-import type { QueryExecutor } from '../database/database';
+import { defineQuery, type QueryExecutor } from '../database/database';
 import { records } from '../database/schema';
-import { isRecordId } from './recordId';
 
 export interface StoredRecord {
   change: Change;
@@ -15,6 +14,9 @@ export interface VersionRange {
   throughVersion: number;
   excludedVersions: number[];
 }
+
+/** PostgreSQL plans an unnamed statement at each execution, for the current table size. */
+const UNNAMED_STATEMENT = '';
 
 type ColumnName = keyof Change | 'version' | 'byteCount';
 type SelectedRow = Pick<typeof records.$inferSelect, ColumnName>;
@@ -31,31 +33,68 @@ function parseRow({ version, byteCount, data, ...envelope }: SelectedRow): Store
   return { change: { ...envelope, data: JSON.parse(data) }, version, byteCount };
 }
 
-/** Returns the stored records that have the `recordType` and `id` of one of `changes`. */
-export async function findRecords(
-  executor: QueryExecutor,
-  userId: string,
-  changes: Change[],
-): Promise<StoredRecord[]> {
-  const recordTypes = sql.param(changes.map((change) => change.recordType));
-  const ids = sql.param(changes.map((change) => change.id));
+const matchesUserId = eq(records.userId, sql.placeholder('userId'));
+
+const getLookupQuery = defineQuery((executor) => {
+  const keys = sql`
+    unnest(${sql.placeholder('recordTypes')}::text[], ${sql.placeholder('ids')}::text[])
+    as keys (record_type, id)`;
   // A lateral subquery with LIMIT is one index lookup per key; a plain join may scan the account.
   const match = executor
     .select(selectColumns(records))
     .from(records)
     .where(
       and(
-        eq(records.userId, userId),
+        matchesUserId,
         eq(records.recordType, sql`keys.record_type`),
         eq(records.id, sql`keys.id`),
       ),
     )
     .limit(1)
     .as('match');
-  const rows = await executor
+  return executor
     .select(selectColumns(match))
-    .from(sql`unnest(${recordTypes}::text[], ${ids}::text[]) as keys (record_type, id)`)
-    .crossJoinLateral(match);
+    .from(keys)
+    .crossJoinLateral(match)
+    .prepare(UNNAMED_STATEMENT);
+});
+
+const getPageQuery = defineQuery((executor) => {
+  const { version, byteCount } = records;
+  const byteOffset = sql`sum(${byteCount}) over (order by ${version}) - ${byteCount}`;
+  const page = executor
+    .select({ ...selectColumns(records), byteOffset: byteOffset.as('byte_offset') })
+    .from(records)
+    .where(
+      and(
+        matchesUserId,
+        gt(version, sql.placeholder('afterVersion')),
+        lte(version, sql.placeholder('throughVersion')),
+        sql`${version} <> all(${sql.placeholder('excludedVersions')}::bigint[])`,
+      ),
+    )
+    .orderBy(version)
+    .limit(MAX_SYNC_CHANGE_COUNT + 1)
+    .as('page');
+  return executor
+    .select(selectColumns(page))
+    .from(page)
+    .where(lte(page.byteOffset, MAX_SYNC_BODY_BYTES))
+    .orderBy(page.version)
+    .prepare(UNNAMED_STATEMENT);
+});
+
+/** Returns the stored records that have the `recordType` and `id` of one of `changes`. */
+export async function findRecords(
+  executor: QueryExecutor,
+  userId: string,
+  changes: Change[],
+): Promise<StoredRecord[]> {
+  const rows = await getLookupQuery(executor).execute({
+    userId,
+    recordTypes: changes.map((change) => change.recordType),
+    ids: changes.map((change) => change.id),
+  });
   return rows.map(parseRow);
 }
 
@@ -66,67 +105,6 @@ export async function listRecords(
   range: VersionRange,
 ): Promise<StoredRecord[]> {
   if (range.afterVersion === range.throughVersion) return [];
-  const { version, byteCount } = records;
-  const byteOffset = sql`sum(${byteCount}) over (order by ${version}) - ${byteCount}`;
-  const page = executor
-    .select({ ...selectColumns(records), byteOffset: byteOffset.as('byte_offset') })
-    .from(records)
-    .where(
-      and(
-        eq(records.userId, userId),
-        gt(version, range.afterVersion),
-        lte(version, range.throughVersion),
-        sql`${version} <> all(${sql.param(range.excludedVersions)}::bigint[])`,
-      ),
-    )
-    .orderBy(version)
-    .limit(MAX_SYNC_CHANGE_COUNT + 1)
-    .as('page');
-  const rows = await executor
-    .select(selectColumns(page))
-    .from(page)
-    .where(lte(page.byteOffset, MAX_SYNC_BODY_BYTES))
-    .orderBy(page.version);
+  const rows = await getPageQuery(executor).execute({ userId, ...range });
   return rows.map(parseRow);
-}
-
-/** Upserts `changes`, which have distinct keys, with consecutive versions from `firstVersion`. */
-export async function saveRecords(
-  executor: QueryExecutor,
-  userId: string,
-  changes: Change[],
-  firstVersion: number,
-  now: Date,
-): Promise<void> {
-  const rows = changes.map((change, index) => ({
-    ...change,
-    data: JSON.stringify(change.data),
-    version: firstVersion + index,
-    byteCount: Buffer.byteLength(JSON.stringify(change)),
-    moveId: isRecordId(change.data.moveId) ? change.data.moveId : null,
-    boxId: isRecordId(change.data.boxId) ? change.data.boxId : null,
-  }));
-  // One JSON parameter replaces up to 5,500 scalar ones. Columns are in the order of schema.ts.
-  const selectRows = sql`
-    select ${userId}::uuid, ${now}::timestamptz, * from json_to_recordset(${JSON.stringify(rows)})
-    as changes (
-      "recordType" text, id text, "updatedAt" text, deleted boolean, data text,
-      version bigint, "byteCount" integer, "moveId" text, "boxId" text
-    )`;
-  await executor
-    .insert(records)
-    .select(selectRows)
-    .onConflictDoUpdate({
-      target: [records.id, records.userId, records.recordType],
-      set: {
-        storedAt: sql`excluded.stored_at`,
-        updatedAt: sql`excluded.updated_at`,
-        deleted: sql`excluded.deleted`,
-        data: sql`excluded.data`,
-        version: sql`excluded.version`,
-        byteCount: sql`excluded.byte_count`,
-        moveId: sql`excluded.move_id`,
-        boxId: sql`excluded.box_id`,
-      },
-    });
 }
