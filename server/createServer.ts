@@ -1,4 +1,5 @@
 import fastify, { type FastifyInstance } from 'fastify';
+import { registerAssistantRoute } from './assistant/assistantRoute';
 import { registerAccountRoutes } from './auth/accountRoutes';
 import { createCodeSender } from './auth/codeSender';
 import { requireSession } from './auth/requireSession';
@@ -37,6 +38,9 @@ export function createServer(dependencies: ServerDependencies): FastifyInstance 
     trustProxy: dependencies.trustedProxies,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // The default of 10 s also applies to the onReady hook, which a long migration would exceed.
+    pluginTimeout: 0,
+    return503OnClosing: false,
     routerOptions: { maxParamLength: MAX_RECORD_ID_LENGTH },
     onProtoPoisoning: 'remove',
     onConstructorPoisoning: 'remove',
@@ -69,6 +73,7 @@ export function createServer(dependencies: ServerDependencies): FastifyInstance 
     registerAccountRoutes(authenticatedScope, context);
     registerSyncRoute(authenticatedScope, context);
     registerEntitlementRoutes(authenticatedScope, context);
+    registerAssistantRoute(authenticatedScope, context);
     authenticatedScope.register(async (photoScope) => registerPhotoRoutes(photoScope, context));
   });
   return server;

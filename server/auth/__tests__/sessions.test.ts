@@ -17,6 +17,7 @@ describe('bearer token', () => {
     'GET /photos/photo-1',
     'POST /entitlement',
     'GET /entitlement',
+    'POST /assistant',
   ])('is required by %s', async (route) => {
     const response = await api.sendRequest(route);
 
