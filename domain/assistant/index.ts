@@ -1,2 +1,3 @@
 export * from './assistantRequest';
 export * from './chatMessage';
+export * from './starterQuestions';

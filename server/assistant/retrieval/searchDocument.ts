@@ -1,4 +1,4 @@
-import type { KnowledgeEntry } from '../knowledge/knowledgeEntry';
+import type { SearchableEntry } from '../knowledge/searchableEntries';
 import { extractTerms, splitWords } from './extractTerms';
 
 const ANSWER_TERM_STRENGTH = 0.3;
@@ -7,7 +7,7 @@ const KEYWORD_STRENGTH = 0.75;
 const MIN_PHRASING_STRENGTH = 0.5;
 
 export interface SearchDocument {
-  entry: KnowledgeEntry;
+  entry: SearchableEntry;
   /** The terms of each of `entry.questions`. */
   phrasings: string[][];
   /** How central each term is to the entry, from 0 to 1. */
@@ -18,7 +18,7 @@ export function extractTextTerms(text: string): string[] {
   return extractTerms(splitWords(text));
 }
 
-export function createSearchDocument(entry: KnowledgeEntry): SearchDocument {
+export function createSearchDocument(entry: SearchableEntry): SearchDocument {
   const phrasings = entry.questions.map(extractTextTerms);
   const termStrengths = new Map<string, number>();
   const raiseStrength = (term: string, strength: number): void => {

@@ -2,7 +2,7 @@ import type { MoveType } from '@boxturtle/domain';
 import countBy from 'lodash/countBy';
 import orderBy from 'lodash/orderBy';
 import MiniSearch from 'minisearch';
-import type { KnowledgeEntry } from '../knowledge/knowledgeEntry';
+import type { SearchableEntry } from '../knowledge/searchableEntries';
 import { extractTerms, splitWords } from './extractTerms';
 import { scoreDocument } from './scoreDocument';
 import { createSearchDocument } from './searchDocument';
@@ -18,7 +18,7 @@ export interface ParsedQuestion {
 }
 
 export interface EntryMatch {
-  entry: KnowledgeEntry;
+  entry: SearchableEntry;
   score: number;
   confidence: number;
 }
@@ -29,12 +29,12 @@ export interface SearchIndex {
   findMatches(question: ParsedQuestion, moveType: MoveType): EntryMatch[];
 }
 
-function getMoveTypeFactor({ moveTypes }: KnowledgeEntry, moveType: MoveType): number {
+function getMoveTypeFactor({ moveTypes }: SearchableEntry, moveType: MoveType): number {
   if (!moveTypes) return 1;
   return moveTypes.includes(moveType) ? 1.08 : 0.88;
 }
 
-export function createSearchIndex(entries: readonly KnowledgeEntry[]): SearchIndex {
+export function createSearchIndex(entries: readonly SearchableEntry[]): SearchIndex {
   const documents = entries.map(createSearchDocument);
   const getTermWeight = createTermWeightGetter(documents);
   const domainWords = entries.flatMap(({ questions, keywords = '', answer }) =>
