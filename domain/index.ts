@@ -11,3 +11,4 @@ export * from './records';
 export * from './search';
 export * from './tasks';
 export * from './templates';
+export * from './text';

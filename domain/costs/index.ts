@@ -1,1 +1,3 @@
 export * from './cost';
+export * from './costTotals';
+export * from './formatAmount';

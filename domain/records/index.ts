@@ -1,3 +1,4 @@
 export * from './change';
+export * from './getChangedFields';
 export * from './recordMetadata';
 export * from './recordTypes';

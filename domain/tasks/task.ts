@@ -1,5 +1,6 @@
+import type { CalendarDate } from '../dates';
 import type { MoveChildMetadata } from '../records/recordMetadata';
-import type { TaskList } from '../templates';
+import type { TaskList, TaskTemplate } from '../templates';
 
 /** The stored row of a custom task, or the user's edits to a template task. */
 export interface TaskRecord extends MoveChildMetadata {
@@ -17,4 +18,29 @@ export interface TaskRecord extends MoveChildMetadata {
   dayOffset: number | null;
   /** When `dayOffset` was set; the later of this and `Move.taskSchedules[id]` applies. */
   scheduledAt: string | null;
+}
+
+export const UNEDITED_TASK_STATE = {
+  notes: '',
+  done: false,
+  doneAt: null,
+  hidden: false,
+  dayOffset: null,
+  scheduledAt: null,
+} satisfies Partial<TaskRecord>;
+
+/** A task as displayed: its template merged with its stored row. */
+export interface Task extends Omit<TaskRecord, 'updatedAt' | 'deleted'> {
+  /** Null for a custom task, and for a `templateKey` from a newer app version. */
+  template: TaskTemplate | null;
+  isCustom: boolean;
+  why: string;
+  tips: string[];
+  dayOffset: number;
+  weekOffset: number;
+  dueDate: CalendarDate;
+}
+
+export function isCustomTask({ templateKey }: Pick<TaskRecord, 'templateKey'>): boolean {
+  return templateKey === null;
 }
