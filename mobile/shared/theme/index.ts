@@ -1,0 +1,4 @@
+export * from './artworkColors';
+export * from './colors';
+export * from './colorScheme';
+export * from './tokens';
