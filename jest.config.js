@@ -19,8 +19,19 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/mobile/**/*.test.{ts,tsx}'],
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     resolver: 'react-native-worklets/jest/resolver',
-    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts' },
+    // Metro bundles these from source; the worklets plugin does not recognize their CommonJS builds.
+    moduleNameMapper: {
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFilesAfterEnv: ['<rootDir>/mobile/__tests__/support/jestSetup.ts'],
     transformIgnorePatterns,
   };

@@ -1,0 +1,20 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { TasksProvider } from '../features/checklist/TasksProvider';
+import { TodayProvider } from '../features/common/TodayProvider';
+import { MoveSelectionProvider } from '../features/moves/MoveSelectionProvider';
+import { EntitlementProvider } from '../features/premium/EntitlementProvider';
+import { AccountStorageProvider } from './AccountStorageProvider';
+
+export function DataProviders({ children }: PropsWithChildren): ReactElement {
+  return (
+    <TodayProvider>
+      <AccountStorageProvider>
+        <EntitlementProvider>
+          <MoveSelectionProvider>
+            <TasksProvider>{children}</TasksProvider>
+          </MoveSelectionProvider>
+        </EntitlementProvider>
+      </AccountStorageProvider>
+    </TodayProvider>
+  );
+}

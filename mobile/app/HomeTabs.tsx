@@ -1,0 +1,15 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { ChecklistScreen } from '../features/checklist/ChecklistScreen';
+import type { TabParamList } from '../features/common/routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function HomeTabs(): ReactElement {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Checklist" component={ChecklistScreen} />
+    </Tab.Navigator>
+  );
+}

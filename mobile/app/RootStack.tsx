@@ -1,0 +1,36 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { NewHomeScreen } from '../features/checklist/NewHomeScreen';
+import { TaskDetailScreen } from '../features/checklist/detail/TaskDetailScreen';
+import { TaskFormScreen } from '../features/checklist/form/TaskFormScreen';
+import { TaskSearchScreen } from '../features/checklist/TaskSearchScreen';
+import type { StackParamList } from '../features/common/routes';
+import { useMoveSelection } from '../features/moves/MoveSelectionProvider';
+import { WelcomeScreen } from '../features/onboarding/WelcomeScreen';
+import { HomeTabs } from './HomeTabs';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+// Not presentation: 'modal', because a native modal would cover sheets and toasts.
+const FORM_OPTIONS = { animation: 'slide_from_bottom', animationDuration: 220 } as const;
+
+export function RootStack(): ReactElement {
+  const hasMove = useMoveSelection().currentMove !== undefined;
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {hasMove ? (
+        <>
+          <Stack.Screen name="Home" component={HomeTabs} />
+          <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+          <Stack.Screen name="TaskForm" component={TaskFormScreen} options={FORM_OPTIONS} />
+          <Stack.Screen name="TaskSearch" component={TaskSearchScreen} />
+          <Stack.Screen name="NewHome" component={NewHomeScreen} />
+        </>
+      ) : (
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      )}
+      {/* These screens need no move. navigationKey closes them when the first move appears. */}
+      <Stack.Group navigationKey={String(hasMove)}>{null}</Stack.Group>
+    </Stack.Navigator>
+  );
+}

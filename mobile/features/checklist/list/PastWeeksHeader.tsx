@@ -1,0 +1,107 @@
+import {
+  countRescheduleDays,
+  formatCount,
+  isTaskOpen,
+  isTaskOverdue,
+  type Task,
+} from '@boxturtle/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { saveOverdueTaskSchedules } from '../../../repositories/taskWrites';
+import { GUTTER, spacing } from '../../../shared/theme';
+import { Button, Text } from '../../../shared/ui';
+import { useToday } from '../../common/TodayProvider';
+import { useUndoableWrite } from '../../common/useUndoableWrite';
+import { useCurrentMove } from '../../moves/MoveSelectionProvider';
+import { useDaysLeft } from '../../moves/useDaysLeft';
+import { useTasks } from '../useTasks';
+import { GroupToggle } from './GroupToggle';
+
+interface PastWeeksHeaderProps {
+  pastWeekTasks: Task[];
+  isExpanded: boolean;
+  onToggle: () => void;
+  onSelectionStart: () => void;
+}
+
+function formatSummary(pastWeekTasks: Task[]): string {
+  const weekOffsets = pastWeekTasks.filter(isTaskOpen).map((task) => task.weekOffset);
+  if (weekOffsets.length === 0) return 'all done';
+  const [firstWeek, lastWeek] = [Math.max(...weekOffsets), Math.min(...weekOffsets)];
+  const weeks = firstWeek === lastWeek ? `week ${firstWeek}` : `weeks ${firstWeek} to ${lastWeek}`;
+  return `${weekOffsets.length} left from ${weeks}`;
+}
+
+export function PastWeeksHeader({
+  pastWeekTasks,
+  isExpanded,
+  onToggle,
+  onSelectionStart,
+}: PastWeeksHeaderProps): ReactElement {
+  const move = useCurrentMove();
+  const today = useToday();
+  const daysLeft = useDaysLeft();
+  const tasks = useTasks('moving');
+  const runUndoableWrite = useUndoableWrite();
+  const hasOpenTasks = pastWeekTasks.some(isTaskOpen);
+
+  const rescheduleTasks = (): Promise<boolean> => {
+    const overdueTasks = tasks.filter((task) => isTaskOverdue(task, today));
+    const dayCount = countRescheduleDays(overdueTasks.length, daysLeft);
+    const outcome = dayCount === 1 ? 'moved to today' : `spread over ${dayCount} days`;
+    return runUndoableWrite({
+      message: `${formatCount(overdueTasks.length, 'task')} ${outcome}`,
+      apply: (writer) => saveOverdueTaskSchedules(writer, move.id, overdueTasks, daysLeft),
+      revert: (writer) =>
+        writer.updateRecord('move', move.id, { taskSchedules: move.taskSchedules }),
+    });
+  };
+
+  return (
+    <View>
+      <GroupToggle
+        title="Catch-up"
+        summary={formatSummary(pastWeekTasks)}
+        icon={hasOpenTasks ? 'clock' : 'check-circle'}
+        tint={hasOpenTasks ? 'orange' : 'green'}
+        isExpanded={isExpanded}
+        onPress={onToggle}
+      />
+      {isExpanded && (
+        <View style={styles.panel}>
+          <Text variant="detail" color="onSurfaceVariant">
+            Check off what you’ve already handled and hide what doesn’t apply.
+            {daysLeft > 0 && ' Then spread the rest over the days you have left.'}
+          </Text>
+          <View style={styles.actions}>
+            <Button
+              label="Select"
+              icon="check-square"
+              variant="secondary"
+              size="compact"
+              onPress={onSelectionStart}
+              style={styles.action}
+            />
+            {daysLeft > 0 && (
+              <Button
+                label="Spread them out"
+                icon="calendar"
+                variant="tonal"
+                size="compact"
+                disabled={!hasOpenTasks}
+                onPress={rescheduleTasks}
+                style={styles.action}
+              />
+            )}
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.md, paddingHorizontal: GUTTER, paddingTop: spacing.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ProgressIllustration } from '../../shared/artwork/ProgressIllustration';
+import { GUTTER, spacing } from '../../shared/theme';
+import { Button, RowContent, ScrollBody, Text } from '../../shared/ui';
+import type { ScreenProps } from '../common/routes';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  return (
+    <ScrollBody
+      footer={<Button label="Plan my move" onPress={() => navigation.navigate('NewMove')} />}
+    >
+      <View style={styles.illustration}>
+        <ProgressIllustration width={width} percentDone={30}>
+          <View style={[styles.titles, { marginTop: insets.top }]}>
+            <Text role="heading" variant="countdown">
+              Boxturtle
+            </Text>
+            <Text variant="subheading" weight="regular">
+              Your whole move, one steady step at a time.
+            </Text>
+          </View>
+        </ProgressIllustration>
+      </View>
+      <View>
+        <RowContent
+          icon="check-circle"
+          tint="green"
+          title="Know what to do, and when"
+          subtitle="An eight-week checklist made for your move"
+        />
+        <RowContent
+          icon="credit-card"
+          tint="blue"
+          title="See what it really costs"
+          subtitle="Estimates, payments and deposits due back"
+        />
+        <RowContent
+          icon="package"
+          tint="orange"
+          title="Find anything in any box"
+          subtitle="Search your boxes, even with no signal"
+        />
+      </View>
+    </ScrollBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: { marginHorizontal: -GUTTER, marginTop: -spacing.sm },
+  titles: { gap: spacing.xs, paddingHorizontal: GUTTER, paddingVertical: 56 },
+});
