@@ -1,2 +1,5 @@
+export * from './inferRoomType';
 export * from './move';
+export * from './presetRooms';
 export * from './room';
+export * from './roomSchema';

@@ -1,20 +1,9 @@
 import countBy from 'lodash/countBy';
 import uniq from 'lodash/uniq';
-import { MOVE_TYPES, ROOM_TYPES } from '../../moves';
+import { getPresetRooms, MOVE_TYPES, ROOM_TYPES } from '../../moves';
 import { getTemplateDayOffset, SETUP_GROUP_LABELS } from '../taskTemplate';
 import { TASK_TEMPLATES } from '../taskTemplates';
 import { MOVE_CONFIGURATIONS, selectTemplates } from './support/selectTemplates';
-
-const APARTMENT_ROOM_TYPES = ['kitchen', 'livingRoom', 'bedroom', 'bathroom', 'storage'];
-const HOUSE_ROOM_TYPES = [...APARTMENT_ROOM_TYPES, 'diningRoom', 'office', 'garage'];
-const PRESET_ROOM_TYPES = {
-  apartment: APARTMENT_ROOM_TYPES,
-  house: HOUSE_ROOM_TYPES,
-  longDistance: HOUSE_ROOM_TYPES,
-  college: ['bedroom', 'bathroom'],
-  downsizing: HOUSE_ROOM_TYPES,
-  military: APARTMENT_ROOM_TYPES,
-};
 
 function selectRoomTemplates(roomType) {
   return TASK_TEMPLATES.filter((template) => template.roomType === roomType);
@@ -35,7 +24,9 @@ describe.each(MOVE_CONFIGURATIONS)('task counts for %j', (configuration) => {
   const templatesWithoutRooms = selectTemplates(configuration);
   const templates = [
     ...templatesWithoutRooms,
-    ...PRESET_ROOM_TYPES[configuration.moveType].flatMap(selectRoomTemplates),
+    ...getPresetRooms(configuration.moveType).flatMap(({ roomType }) =>
+      selectRoomTemplates(roomType),
+    ),
   ];
 
   it('reaches the minimum task count without rooms', () => {

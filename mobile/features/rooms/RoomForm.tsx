@@ -1,0 +1,100 @@
+import {
+  createRoomSchema,
+  getLeastUsedRoomColor,
+  inferRoomType,
+  type RoomValues,
+} from '@boxturtle/domain';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../shared/theme';
+import { Button, FormTextField, RowGroup, SwitchRow } from '../../shared/ui';
+import { RoomColorField } from './RoomColorField';
+import { RoomTypeField } from './RoomTypeField';
+
+interface RoomFormProps {
+  /** Undefined for a new room. */
+  room: RoomValues | undefined;
+  otherRooms: RoomValues[];
+  /** The initial `isOrigin` of a new room. */
+  isOrigin: boolean;
+  onSubmit: (values: RoomValues) => Promise<void> | void;
+  /** Adds a delete button. */
+  onDelete?: () => void;
+}
+
+export function RoomForm({
+  room,
+  otherRooms,
+  isOrigin,
+  onSubmit,
+  onDelete,
+}: RoomFormProps): ReactElement {
+  const { control, handleSubmit } = useForm({
+    defaultValues: {
+      name: room?.name ?? '',
+      color: room?.color ?? getLeastUsedRoomColor(otherRooms),
+      roomType: room?.roomType ?? 'other',
+      isOrigin: room?.isOrigin ?? isOrigin,
+    },
+    resolver: yupResolver(createRoomSchema(otherRooms)),
+  });
+  const nameField = useController({ control, name: 'name' }).field;
+  const colorField = useController({ control, name: 'color' }).field;
+  const typeField = useController({ control, name: 'roomType' }).field;
+  const originField = useController({ control, name: 'isOrigin' }).field;
+  const [isTypeInferred, setIsTypeInferred] = useState(
+    !room || room.roomType === inferRoomType(room.name),
+  );
+
+  const changeName = (name: string): void => {
+    nameField.onChange(name);
+    if (isTypeInferred) typeField.onChange(inferRoomType(name, room?.roomType));
+  };
+  const submitForm = handleSubmit((values) => onSubmit(values));
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Room name"
+        placeholder="Guest room"
+        returnKeyType="done"
+        autoFocus={!room}
+        onChangeText={changeName}
+        onSubmitEditing={() => submitForm()}
+      />
+      <RoomColorField value={colorField.value} onChange={colorField.onChange} />
+      <RowGroup>
+        <RoomTypeField
+          value={typeField.value}
+          onChange={(roomType) => {
+            typeField.onChange(roomType);
+            setIsTypeInferred(false);
+          }}
+        />
+        <SwitchRow
+          icon="package"
+          tint="orange"
+          title="In your old home"
+          subtitle="Adds a task to pack it"
+          isOn={originField.value}
+          onChange={originField.onChange}
+        />
+      </RowGroup>
+      <View style={styles.actions}>
+        {onDelete && (
+          <Button label="Delete room" variant="danger" onPress={onDelete} style={styles.action} />
+        )}
+        <Button label="Save room" onPress={submitForm} style={styles.action} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+});
