@@ -1,1 +1,2 @@
+export * from './boxLink';
 export * from './boxStatus';
