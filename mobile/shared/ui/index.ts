@@ -10,6 +10,7 @@ export * from './ColorDot';
 export * from './ConfirmationSheet';
 export * from './DateRow';
 export * from './DateSheet';
+export * from './DiscardSheet';
 export * from './Divider';
 export * from './FormTextField';
 export * from './Icon';

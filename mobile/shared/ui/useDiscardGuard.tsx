@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { ConfirmationSheet } from './ConfirmationSheet';
+import { DiscardSheet } from './DiscardSheet';
 
 interface DiscardGuard {
   /** The form renders this element. */
@@ -27,11 +27,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   };
 
   const discardSheet = (
-    <ConfirmationSheet
-      title="Discard your changes?"
-      message="What you entered here hasn’t been saved yet."
-      confirmLabel="Discard changes"
-      cancelLabel="Keep editing"
+    <DiscardSheet
       isOpen={blockedAction !== null}
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
