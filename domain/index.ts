@@ -8,6 +8,7 @@ export * from './moveDay';
 export * from './moves';
 export * from './premium';
 export * from './records';
+export * from './reminders';
 export * from './search';
 export * from './tasks';
 export * from './templates';

@@ -68,3 +68,8 @@ export function formatRelativeDate(date: CalendarDate, today: CalendarDate): str
 export function formatRelativeTime(instant: Date | string, now: Date): string {
   return moment(instant).from(now);
 }
+
+/** Returns, for example, "7:30 PM". */
+export function formatTimeOfDay(minuteOfDay: number): string {
+  return moment.utc(0).add(minuteOfDay, 'minutes').format('h:mm A');
+}

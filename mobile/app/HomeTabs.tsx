@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { ChecklistScreen } from '../features/checklist/ChecklistScreen';
 import type { TabParamList } from '../features/common/routes';
 import { TabBar } from './TabBar';
+import { useNotificationLinks } from './useNotificationLinks';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function HomeTabs(): ReactElement {
+  useNotificationLinks();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Checklist" component={ChecklistScreen} />

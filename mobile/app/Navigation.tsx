@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { ReminderScheduler } from '../features/reminders/ReminderScheduler';
 import { useColors, useResolvedColorScheme } from '../shared/theme';
 import { LINKING } from './linking';
 import { RootStack } from './RootStack';
@@ -15,6 +16,7 @@ export function Navigation({ children }: PropsWithChildren): ReactElement {
     <NavigationContainer theme={theme} linking={LINKING} onReady={hideSplashScreen}>
       <BottomSheetModalProvider>
         <RootStack />
+        <ReminderScheduler />
         {children}
       </BottomSheetModalProvider>
     </NavigationContainer>

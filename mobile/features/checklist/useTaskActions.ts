@@ -5,6 +5,7 @@ import { useShowToast } from '../../shared/ui';
 import { useServices } from '../common/useServices';
 import { useUndoableWrite } from '../common/useUndoableWrite';
 import { useWrite } from '../common/useWrite';
+import { useOfferReminders } from '../reminders/useOfferReminders';
 import { useTasks } from './useTasks';
 
 /** Each action resolves to whether it was saved. */
@@ -22,12 +23,14 @@ export function useTaskActions(list: TaskList): TaskActions {
   const runWrite = useWrite();
   const runUndoableWrite = useUndoableWrite();
   const showToast = useShowToast();
+  const offerReminders = useOfferReminders();
 
   const setTaskDone = useLatestCallback(async (task: Task, isDone: boolean) => {
     const message = isDone ? getCompletionMessage(listTasks, task) : undefined;
     device.playHaptic(message ? 'success' : 'light');
     const isSaved = await runWrite((writer) => setTasksDone(writer, [task], isDone));
     if (isSaved && message) showToast({ message, icon: 'award' });
+    if (isSaved && isDone) offerReminders();
     return isSaved;
   });
 

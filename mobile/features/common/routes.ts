@@ -6,6 +6,8 @@ import type {
 } from '@react-navigation/native-stack';
 import { useNavigation } from '@react-navigation/native';
 
+export const LINK_PREFIX = 'boxturtle://';
+
 export type TabParamList = {
   Checklist: undefined;
   Boxes: undefined;
