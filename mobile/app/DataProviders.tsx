@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { SessionProvider } from '../features/account/SessionProvider';
 import { TasksProvider } from '../features/checklist/TasksProvider';
 import { TodayProvider } from '../features/common/TodayProvider';
 import { MoveSelectionProvider } from '../features/moves/MoveSelectionProvider';
@@ -9,11 +10,13 @@ export function DataProviders({ children }: PropsWithChildren): ReactElement {
   return (
     <TodayProvider>
       <AccountStorageProvider>
-        <EntitlementProvider>
-          <MoveSelectionProvider>
-            <TasksProvider>{children}</TasksProvider>
-          </MoveSelectionProvider>
-        </EntitlementProvider>
+        <SessionProvider>
+          <EntitlementProvider>
+            <MoveSelectionProvider>
+              <TasksProvider>{children}</TasksProvider>
+            </MoveSelectionProvider>
+          </EntitlementProvider>
+        </SessionProvider>
       </AccountStorageProvider>
     </TodayProvider>
   );
