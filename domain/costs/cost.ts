@@ -36,3 +36,19 @@ export interface Cost extends MoveChildMetadata {
 }
 
 export type CostSuggestion = Pick<Cost, 'title' | 'category' | 'refundable'>;
+
+/** The fields that the user edits. */
+export type CostFields = Omit<Cost, keyof MoveChildMetadata>;
+
+/** The estimated and paid amounts of one cost, or their sums over several. */
+export type CostAmounts = Pick<Cost, 'estimatedCents' | 'paidCents'>;
+
+/**
+ * Restores the invariants: `refunded` requires `refundable`, and `withheldCents` requires
+ * `refunded` and is at most `paidCents`.
+ */
+export function normalizeRefund(fields: CostFields): CostFields {
+  const refunded = fields.refundable && fields.refunded;
+  const withheldCents = refunded ? Math.min(fields.withheldCents, fields.paidCents) : 0;
+  return { ...fields, refunded, withheldCents };
+}
