@@ -7,6 +7,7 @@ import { TaskSearchScreen } from '../features/checklist/TaskSearchScreen';
 import type { StackParamList } from '../features/common/routes';
 import { useMoveSelection } from '../features/moves/MoveSelectionProvider';
 import { WelcomeScreen } from '../features/onboarding/WelcomeScreen';
+import { PaywallScreen } from '../features/premium/paywall/PaywallScreen';
 import { HomeTabs } from './HomeTabs';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -30,7 +31,9 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
       )}
       {/* These screens need no move. navigationKey closes them when the first move appears. */}
-      <Stack.Group navigationKey={String(hasMove)}>{null}</Stack.Group>
+      <Stack.Group navigationKey={String(hasMove)}>
+        <Stack.Screen name="Paywall" component={PaywallScreen} options={FORM_OPTIONS} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }
