@@ -1,10 +1,9 @@
-import { array, number, object, string, type ObjectSchema } from 'yup';
+import { mixed, number, object, string, type ObjectSchema } from 'yup';
 import { isCalendarDate, type CalendarDate } from '../dates';
 import { MOVE_TYPES, type MoveType } from '../moves';
 
 export const MAX_QUESTION_LENGTH = 1000;
 export const DAILY_QUESTION_LIMIT = 50;
-const MAX_OPEN_TASK_KEY_COUNT = 1000;
 
 /** The body of `POST /assistant`. */
 export interface AssistantRequest {
@@ -23,6 +22,10 @@ export interface AssistantResponse {
   text: string;
 }
 
+function isStringArray(value: unknown): value is string[] {
+  return Array.isArray(value) && value.every((item) => typeof item === 'string');
+}
+
 const calendarDateSchema = string().test(
   'calendarDate',
   '${path} must be a date as YYYY-MM-DD',
@@ -38,5 +41,6 @@ export const assistantRequestSchema: ObjectSchema<AssistantRequest> = object({
   date: calendarDateSchema.required(),
   percentDone: number().required().min(0).max(100),
   clientDate: calendarDateSchema,
-  openTaskKeys: array(string().required()).max(MAX_OPEN_TASK_KEY_COUNT),
+  // `array(string())` would run a separate validation for each of several hundred keys.
+  openTaskKeys: mixed(isStringArray),
 });

@@ -27,6 +27,8 @@ export function handleError(
   const { statusCode, body } = convertToApiError(error, request);
   if (statusCode >= 500) request.log.error({ err: error }, body.code);
   if (statusCode === 401) reply.header('www-authenticate', 'Bearer');
+  // Fastify closes the connection, so a client that is still uploading would see EPIPE, not 413.
+  if (statusCode === 413) reply.header('connection', 'keep-alive');
   if (body.resetAt) reply.header('retry-after', new Date(body.resetAt).toUTCString());
   reply.code(statusCode).send(body);
 }

@@ -56,6 +56,15 @@ it.each([
   expect(response).toMatchObject({ status, body: { code } });
 });
 
+it('keeps the connection open so that the sender of an oversized photo can read the 413', async () => {
+  const { status, headers } = await client.sendRequest(
+    'PUT /photos/photo-1',
+    buildJpeg(8 * MEGABYTE),
+  );
+
+  expect([status, headers.get('connection')]).toEqual([413, 'keep-alive']);
+});
+
 it('rejects an id that contains NUL', async () => {
   const response = await client.sendRequest('PUT /photos/a%00b', buildJpeg());
 
