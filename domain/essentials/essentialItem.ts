@@ -11,6 +11,16 @@ export const ESSENTIAL_CATEGORIES = [
 ] as const;
 export type EssentialCategory = (typeof ESSENTIAL_CATEGORIES)[number];
 
+export const ESSENTIAL_CATEGORY_LABELS: Record<EssentialCategory, string> = {
+  personal: 'Personal',
+  sleep: 'Sleep',
+  kitchen: 'Kitchen',
+  bathroom: 'Bathroom',
+  tools: 'Tools',
+  kids: 'Kids',
+  pets: 'Pets',
+};
+
 /** The stored row of a custom item, or of an edited default item (id `<moveId>:<defaultKey>`). */
 export interface EssentialItemRecord extends MoveChildMetadata {
   /** Null for a custom item. */
@@ -19,3 +29,6 @@ export interface EssentialItemRecord extends MoveChildMetadata {
   name: string;
   packed: boolean;
 }
+
+/** A listed item. A default item has no stored row until its first edit. */
+export type EssentialItem = Omit<EssentialItemRecord, 'updatedAt' | 'deleted'>;

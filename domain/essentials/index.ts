@@ -1,2 +1,5 @@
 export * from './defaultEssentials';
 export * from './essentialItem';
+export * from './essentialItemSchema';
+export * from './generateEssentials';
+export * from './packingProgress';

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { ChecklistScreen } from '../features/checklist/ChecklistScreen';
 import type { TabParamList } from '../features/common/routes';
+import { EssentialsScreen } from '../features/essentials/EssentialsScreen';
 import { MoreScreen } from '../features/more/MoreScreen';
 import { TabBar } from './TabBar';
 import { useNotificationLinks } from './useNotificationLinks';
@@ -13,6 +14,7 @@ export function HomeTabs(): ReactElement {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Checklist" component={ChecklistScreen} />
+      <Tab.Screen name="Essentials" component={EssentialsScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );

@@ -1,0 +1,60 @@
+import { ESSENTIAL_CATEGORY_LABELS, type EssentialCategory } from '@boxturtle/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER, spacing } from '../../shared/theme';
+import { Icon, IconButton, IconTile, Text } from '../../shared/ui';
+import { ESSENTIAL_CATEGORY_TILES } from './categoryTiles';
+
+interface EssentialCategoryHeadingProps {
+  category: EssentialCategory;
+  packedCount: number;
+  itemCount: number;
+  onAdd: (category: EssentialCategory) => void;
+}
+
+export function EssentialCategoryHeading({
+  category,
+  packedCount,
+  itemCount,
+  onAdd,
+}: EssentialCategoryHeadingProps): ReactElement {
+  const label = ESSENTIAL_CATEGORY_LABELS[category];
+  const isComplete = packedCount === itemCount;
+  const countColor = isComplete ? 'accent' : 'onSurfaceVariant';
+  return (
+    <View style={styles.heading}>
+      <IconTile {...ESSENTIAL_CATEGORY_TILES[category]} />
+      <Text role="heading" variant="subheading" style={styles.title}>
+        {label}
+      </Text>
+      {isComplete && <Icon name="award" size={16} color="accent" />}
+      <Text
+        variant="label"
+        weight="semibold"
+        color={countColor}
+        isTabular
+        maxFontSizeMultiplier={1.4}
+      >
+        {packedCount} of {itemCount}
+      </Text>
+      <IconButton
+        icon="plus"
+        label={`Add to ${label}`}
+        variant="plain"
+        onPress={() => onAdd(category)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: GUTTER,
+    paddingRight: spacing.xs,
+    paddingTop: spacing.lg,
+  },
+  title: { flex: 1, marginLeft: spacing.sm },
+});

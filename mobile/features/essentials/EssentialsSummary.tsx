@@ -1,0 +1,51 @@
+import { formatDate, getPackByDate } from '@boxturtle/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER, spacing } from '../../shared/theme';
+import { Banner, ProgressCard } from '../../shared/ui';
+import { useToday } from '../common/TodayProvider';
+import { useCurrentMove } from '../moves/MoveSelectionProvider';
+
+interface EssentialsSummaryProps {
+  packedCount: number;
+  itemCount: number;
+}
+
+export function EssentialsSummary({
+  packedCount,
+  itemCount,
+}: EssentialsSummaryProps): ReactElement {
+  const today = useToday();
+  const { movingDate } = useCurrentMove();
+  const packByDate = getPackByDate(movingDate);
+  const isComplete = packedCount === itemCount;
+  const isDue = !isComplete && today >= packByDate && today <= movingDate;
+
+  return (
+    <View style={styles.summary}>
+      <Banner
+        icon={isDue ? 'clock' : 'calendar'}
+        tint={isDue ? 'orange' : 'green'}
+        title={`Pack by ${formatDate(packByDate, 'weekdayMonthDay')}`}
+        message={
+          isDue
+            ? 'It’s time. Pack it and keep it with you.'
+            : 'This bag rides with you, not on the truck.'
+        }
+      />
+      {itemCount > 0 && (
+        <ProgressCard
+          title={`${packedCount} of ${itemCount} packed`}
+          subtitle={
+            isComplete ? 'You’re set for the first night.' : 'Swipe away what you won’t need.'
+          }
+          percent={(packedCount * 100) / itemCount}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md, paddingHorizontal: GUTTER },
+});
