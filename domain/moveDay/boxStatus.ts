@@ -24,3 +24,12 @@ export function getNextBoxStatus(status: BoxStatus): BoxStatus | undefined {
 export function getPreviousBoxStatus(status: BoxStatus): BoxStatus | undefined {
   return BOX_STATUSES[BOX_STATUSES.indexOf(status) - 1];
 }
+
+export function hasReachedBoxStatus(status: BoxStatus, targetStatus: BoxStatus): boolean {
+  return BOX_STATUSES.indexOf(status) >= BOX_STATUSES.indexOf(targetStatus);
+}
+
+/** Returns the label of `status` for use within a sentence, as in "Box 6 is in its room". */
+export function formatBoxStatus(status: BoxStatus): string {
+  return status === 'inRoom' ? 'in its room' : BOX_STATUS_LABELS[status].toLowerCase();
+}

@@ -5,9 +5,13 @@ import { TaskDetailScreen } from '../features/checklist/detail/TaskDetailScreen'
 import { TaskFormScreen } from '../features/checklist/form/TaskFormScreen';
 import { TaskSearchScreen } from '../features/checklist/TaskSearchScreen';
 import type { StackParamList } from '../features/common/routes';
+import { MoveDayScreen } from '../features/moveDay/MoveDayScreen';
+import { MoveDayScannerScreen } from '../features/moveDay/scanner/MoveDayScannerScreen';
 import { useMoveSelection } from '../features/moves/MoveSelectionProvider';
 import { WelcomeScreen } from '../features/onboarding/WelcomeScreen';
 import { PaywallScreen } from '../features/premium/paywall/PaywallScreen';
+import { BoxLinkScreen } from '../features/scanning/BoxLinkScreen';
+import { BoxScannerScreen } from '../features/scanning/BoxScannerScreen';
 import { HomeTabs } from './HomeTabs';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -26,6 +30,14 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="TaskForm" component={TaskFormScreen} options={FORM_OPTIONS} />
           <Stack.Screen name="TaskSearch" component={TaskSearchScreen} />
           <Stack.Screen name="NewHome" component={NewHomeScreen} />
+          <Stack.Screen name="MoveDay" component={MoveDayScreen} />
+          <Stack.Screen
+            name="MoveDayScanner"
+            component={MoveDayScannerScreen}
+            options={FORM_OPTIONS}
+          />
+          <Stack.Screen name="BoxScanner" component={BoxScannerScreen} options={FORM_OPTIONS} />
+          <Stack.Screen name="BoxLink" component={BoxLinkScreen} options={{ animation: 'none' }} />
         </>
       ) : (
         <Stack.Screen name="Welcome" component={WelcomeScreen} />

@@ -1,0 +1,60 @@
+import { BOX_STATUS_LABELS, type BoxDetails, type BoxStatus } from '@boxturtle/domain';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, radii, spacing } from '../../shared/theme';
+import { Icon, Text, type IconName } from '../../shared/ui';
+import { BoardCard } from './BoardCard';
+import type { BoardActions } from './useBoardActions';
+
+const EMPTY_CONTENT: Record<BoxStatus, { icon: IconName; message: string }> = {
+  packed: { icon: 'package', message: 'Nothing left to load' },
+  loaded: { icon: 'truck', message: 'Nothing on the truck' },
+  unloaded: { icon: 'download', message: 'Nothing waiting at the door' },
+  inRoom: { icon: 'home', message: 'Nothing waiting to be unpacked' },
+  unpacked: { icon: 'check-circle', message: 'Nothing unpacked yet' },
+};
+
+/** Lets the last card scroll above the Undo toast. */
+const LIST_BOTTOM_PADDING = 160;
+
+interface BoardColumnProps {
+  status: BoxStatus;
+  boxes: BoxDetails[];
+  width: number;
+  actions: BoardActions;
+}
+
+export function BoardColumn({ status, boxes, width, actions }: BoardColumnProps): ReactElement {
+  const styles = useStyles();
+  const { icon, message } = EMPTY_CONTENT[status];
+  return (
+    <View style={[styles.column, { width }]}>
+      <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.4} style={styles.title}>
+        {BOX_STATUS_LABELS[status]}
+      </Text>
+      <FlashList
+        data={boxes}
+        renderItem={({ item }) => <BoardCard box={item} actions={actions} />}
+        keyExtractor={(box) => box.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListEmptyComponent={
+          <View style={styles.emptyContent}>
+            <Icon name={icon} size={28} color="onSurfaceVariant" />
+            <Text variant="detail" color="onSurfaceVariant" align="center">
+              {message}
+            </Text>
+          </View>
+        }
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  column: { borderRadius: radii.panel, overflow: 'hidden', backgroundColor: colors.surfaceVariant },
+  title: { paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  content: { paddingBottom: LIST_BOTTOM_PADDING },
+  emptyContent: { alignItems: 'center', gap: spacing.sm, padding: spacing.xxl },
+}));

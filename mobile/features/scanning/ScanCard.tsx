@@ -1,0 +1,53 @@
+import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { spacing, type ColorName } from '../../shared/theme';
+import { Card, Text } from '../../shared/ui';
+
+interface ScanCardProps extends PropsWithChildren {
+  title: string;
+  titleColor?: ColorName;
+  message: string;
+  /** What screen readers announce; defaults to `title` and `message`. */
+  announcement?: string;
+  leading: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** The result of a scan. `children` render below the text. */
+export function ScanCard({
+  title,
+  titleColor,
+  message,
+  announcement = `${title}. ${message}`,
+  leading,
+  trailing,
+  children,
+}: ScanCardProps): ReactElement {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        {leading}
+        <View style={styles.texts}>
+          <Text variant="subheading" color={titleColor}>
+            {title}
+          </Text>
+          <Text variant="detail" color="onSurfaceVariant">
+            {message}
+          </Text>
+        </View>
+        {trailing}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, paddingHorizontal: spacing.md, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: 2 },
+});
