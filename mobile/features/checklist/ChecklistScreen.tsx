@@ -8,6 +8,7 @@ import { CountdownHeader } from '../home/CountdownHeader';
 import { SummaryBar } from '../home/SummaryBar';
 import { ReadOnlyBanner } from '../moves/ReadOnlyBanner';
 import { useDaysLeft } from '../moves/useDaysLeft';
+import { ReminderOffer } from '../reminders/ReminderOffer';
 import { ChecklistToolbar } from './ChecklistToolbar';
 import { buildChecklistItems } from './list/taskListItems';
 import { TaskListView } from './list/TaskListView';
@@ -58,6 +59,7 @@ export function ChecklistScreen(): ReactElement {
         ListEmptyComponent={<MessageView {...EMPTY_MESSAGES[listState.filter]} />}
       />
       {isScrolled && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
+      <ReminderOffer />
       {isHeaderOffScreen && <SummaryBar />}
     </View>
   );
