@@ -21,3 +21,9 @@ jest.mock(
 
 // With a cold transform cache the first render exceeds the default timeout of 1,000 ms.
 configure({ asyncUtilTimeout: 10_000 });
+
+// Screen tests run the whole app on real timers, where navigation, lists and sync update state
+// between a test's steps. Testing Library still enables this flag for the duration of each act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
