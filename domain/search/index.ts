@@ -1,1 +1,4 @@
+export * from './highlightMatches';
+export * from './normalizeDigits';
 export * from './normalizeSearchText';
+export * from './searchTerms';

@@ -4,6 +4,7 @@ import { createDatabase, runTransaction, type Database } from './database';
 import { MIGRATIONS } from './migrations';
 import { upsertRows } from './recordRows';
 import type { RecordRow } from './schema';
+import { updateSearchIndex } from './searchIndex';
 import type { SqlConnection } from './sqlConnection';
 
 export interface Transaction {
@@ -36,6 +37,7 @@ export class RecordStore {
     const savedBatches: RecordRow[][] = [];
     const saveRows = async (rows: RecordRow[]): Promise<void> => {
       await upsertRows(database, rows);
+      await updateSearchIndex(database, rows);
       savedBatches.push(rows);
     };
     const result = await this.mutex.runExclusive(() =>
