@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { ChecklistScreen } from '../features/checklist/ChecklistScreen';
 import type { TabParamList } from '../features/common/routes';
+import { CostListScreen } from '../features/costs/list/CostListScreen';
 import { EssentialsScreen } from '../features/essentials/EssentialsScreen';
 import { MoreScreen } from '../features/more/MoreScreen';
 import { TabBar } from './TabBar';
@@ -15,6 +16,7 @@ export function HomeTabs(): ReactElement {
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Checklist" component={ChecklistScreen} />
       <Tab.Screen name="Essentials" component={EssentialsScreen} />
+      <Tab.Screen name="Costs" component={CostListScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );

@@ -5,6 +5,9 @@ import { TaskDetailScreen } from '../features/checklist/detail/TaskDetailScreen'
 import { TaskFormScreen } from '../features/checklist/form/TaskFormScreen';
 import { TaskSearchScreen } from '../features/checklist/TaskSearchScreen';
 import type { StackParamList } from '../features/common/routes';
+import { DepositsScreen } from '../features/costs/deposits/DepositsScreen';
+import { CostFormScreen } from '../features/costs/form/CostFormScreen';
+import { BudgetReportScreen } from '../features/costs/report/BudgetReportScreen';
 import { MoveDayScreen } from '../features/moveDay/MoveDayScreen';
 import { MoveDayScannerScreen } from '../features/moveDay/scanner/MoveDayScannerScreen';
 import { useMoveSelection } from '../features/moves/MoveSelectionProvider';
@@ -30,6 +33,9 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="TaskForm" component={TaskFormScreen} options={FORM_OPTIONS} />
           <Stack.Screen name="TaskSearch" component={TaskSearchScreen} />
           <Stack.Screen name="NewHome" component={NewHomeScreen} />
+          <Stack.Screen name="CostForm" component={CostFormScreen} options={FORM_OPTIONS} />
+          <Stack.Screen name="Deposits" component={DepositsScreen} />
+          <Stack.Screen name="BudgetReport" component={BudgetReportScreen} />
           <Stack.Screen name="MoveDay" component={MoveDayScreen} />
           <Stack.Screen
             name="MoveDayScanner"

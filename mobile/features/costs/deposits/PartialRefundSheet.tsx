@@ -1,0 +1,39 @@
+import { validateWithheld, type Cost } from '@boxturtle/domain';
+import type { ReactElement } from 'react';
+import { Sheet } from '../../../shared/ui';
+import { AmountForm } from '../AmountForm';
+import { useCostActions } from '../useCostActions';
+import { useFormatAmount } from '../useFormatAmount';
+
+interface PartialRefundSheetProps {
+  cost: Cost;
+  onClose: () => void;
+}
+
+export function PartialRefundSheet({ cost, onClose }: PartialRefundSheetProps): ReactElement {
+  const formatAmount = useFormatAmount();
+  const { markRefunded } = useCostActions();
+
+  const saveRefund = async (withheldCents: number): Promise<boolean> => {
+    const isSaved = await markRefunded(cost, withheldCents);
+    if (isSaved) onClose();
+    return isSaved;
+  };
+
+  const getHint = (withheldCents: number | undefined): string =>
+    withheldCents === undefined
+      ? `You paid ${formatAmount(cost.paidCents)}`
+      : `That leaves ${formatAmount(cost.paidCents - withheldCents)} back to you`;
+
+  return (
+    <Sheet title="How much did they keep?" isOpen onClose={onClose}>
+      <AmountForm
+        label="Amount they kept"
+        submitLabel="Save refund"
+        validateCents={(withheldCents) => validateWithheld(withheldCents, cost.paidCents)}
+        getHint={getHint}
+        onSubmit={saveRefund}
+      />
+    </Sheet>
+  );
+}
