@@ -4,6 +4,7 @@ import { TasksProvider } from '../features/checklist/TasksProvider';
 import { TodayProvider } from '../features/common/TodayProvider';
 import { MoveSelectionProvider } from '../features/moves/MoveSelectionProvider';
 import { EntitlementProvider } from '../features/premium/EntitlementProvider';
+import { SyncProvider } from '../features/sync/SyncProvider';
 import { AccountStorageProvider } from './AccountStorageProvider';
 
 export function DataProviders({ children }: PropsWithChildren): ReactElement {
@@ -11,11 +12,13 @@ export function DataProviders({ children }: PropsWithChildren): ReactElement {
     <TodayProvider>
       <AccountStorageProvider>
         <SessionProvider>
-          <EntitlementProvider>
-            <MoveSelectionProvider>
-              <TasksProvider>{children}</TasksProvider>
-            </MoveSelectionProvider>
-          </EntitlementProvider>
+          <SyncProvider>
+            <EntitlementProvider>
+              <MoveSelectionProvider>
+                <TasksProvider>{children}</TasksProvider>
+              </MoveSelectionProvider>
+            </EntitlementProvider>
+          </SyncProvider>
         </SessionProvider>
       </AccountStorageProvider>
     </TodayProvider>

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { SessionExpiredPrompt } from '../features/account/SessionExpiredPrompt';
 import { ReminderScheduler } from '../features/reminders/ReminderScheduler';
 import { useColors, useResolvedColorScheme } from '../shared/theme';
 import { LINKING } from './linking';
@@ -17,6 +18,7 @@ export function Navigation({ children }: PropsWithChildren): ReactElement {
       <BottomSheetModalProvider>
         <RootStack />
         <ReminderScheduler />
+        <SessionExpiredPrompt />
         {children}
       </BottomSheetModalProvider>
     </NavigationContainer>

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { SignInScreen } from '../features/account/SignInScreen';
 import { NewHomeScreen } from '../features/checklist/NewHomeScreen';
 import { TaskDetailScreen } from '../features/checklist/detail/TaskDetailScreen';
 import { TaskFormScreen } from '../features/checklist/form/TaskFormScreen';
@@ -15,6 +16,7 @@ import { WelcomeScreen } from '../features/onboarding/WelcomeScreen';
 import { PaywallScreen } from '../features/premium/paywall/PaywallScreen';
 import { BoxLinkScreen } from '../features/scanning/BoxLinkScreen';
 import { BoxScannerScreen } from '../features/scanning/BoxScannerScreen';
+import { RestoreGate } from '../features/sync/RestoreGate';
 import { HomeTabs } from './HomeTabs';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -46,11 +48,16 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="BoxLink" component={BoxLinkScreen} options={{ animation: 'none' }} />
         </>
       ) : (
-        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen
+          name="Welcome"
+          component={WelcomeScreen}
+          layout={({ children }) => <RestoreGate>{children}</RestoreGate>}
+        />
       )}
       {/* These screens need no move. navigationKey closes them when the first move appears. */}
       <Stack.Group navigationKey={String(hasMove)}>
         <Stack.Screen name="Paywall" component={PaywallScreen} options={FORM_OPTIONS} />
+        <Stack.Screen name="SignIn" component={SignInScreen} options={FORM_OPTIONS} />
       </Stack.Group>
     </Stack.Navigator>
   );
