@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { GUTTER, spacing } from '../../shared/theme';
-import { Icon, ListRow, RowGroup, Section } from '../../shared/ui';
+import { Icon, IconButton, ListRow, RowGroup, Section } from '../../shared/ui';
 import { useStackNavigation } from '../common/routes';
 import { TabScreenLayout } from '../home/TabScreenLayout';
 import { useCurrentMove } from '../moves/MoveSelectionProvider';
@@ -36,7 +36,17 @@ export function MoreScreen(): ReactElement {
   };
 
   return (
-    <TabScreenLayout title="More" subtitle={move.name}>
+    <TabScreenLayout
+      title="More"
+      subtitle={move.name}
+      actions={
+        <IconButton
+          icon="settings"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
       <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
         <PremiumStatusCard />
         {MENU_SECTIONS.map(({ label, entries }) => (

@@ -42,7 +42,7 @@ export function PremiumStatusCard(): ReactElement {
       onPress={() => navigation.navigate('Paywall')}
       style={styles.card}
     >
-      <CardContent title="Go Premium" message="No limits, and every tool below" />
+      <CardContent title="Go Premium" message="Every tool, no limits" />
       <Icon name="chevron-right" size={18} color="accent" />
     </Touchable>
   );

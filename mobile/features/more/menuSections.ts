@@ -12,15 +12,14 @@ export interface MenuEntry extends IconTileProps {
     | 'ShareCard'
     | 'Labels'
     | 'Exports'
-    | 'Moves'
-    | 'Settings';
+    | 'Moves';
   /** Undefined for a free entry. */
   feature?: PremiumFeature;
 }
 
 export const MENU_SECTIONS: { label: string; entries: MenuEntry[] }[] = [
   {
-    label: 'Your move',
+    label: 'Plan and track',
     entries: [
       {
         title: 'Move Day',
@@ -54,6 +53,14 @@ export const MENU_SECTIONS: { label: string; entries: MenuEntry[] }[] = [
         route: 'Assistant',
         feature: 'assistant',
       },
+      {
+        title: 'Moves',
+        subtitle: 'Switch, or plan another',
+        icon: 'layers',
+        tint: 'violet',
+        route: 'Moves',
+        feature: 'moves',
+      },
     ],
   },
   {
@@ -80,26 +87,6 @@ export const MENU_SECTIONS: { label: string; entries: MenuEntry[] }[] = [
         icon: 'download',
         tint: 'olive',
         route: 'Exports',
-      },
-    ],
-  },
-  {
-    label: 'Manage',
-    entries: [
-      {
-        title: 'Moves',
-        subtitle: 'Switch, or plan another',
-        icon: 'layers',
-        tint: 'violet',
-        route: 'Moves',
-        feature: 'moves',
-      },
-      {
-        title: 'Settings',
-        subtitle: 'Move details, sync and more',
-        icon: 'settings',
-        tint: 'gray',
-        route: 'Settings',
       },
     ],
   },

@@ -36,7 +36,7 @@ export function useIsPremium(): boolean {
 /** Returns null without premium. Unlike `useIsPremium`, it renders again after each refresh. */
 export function useActiveEntitlement(): ActiveEntitlement | null {
   const today = useToday();
-  const userId = useEntitlementAccount()?.userId ?? null;
+  const { userId } = useEntitlementAccount();
   const storeEntitlement = useSettingValue(STORE_ENTITLEMENT_SETTING);
   const accountEntitlement = useSettingValue(getAccountEntitlementSetting(userId));
   const entitlement = [storeEntitlement, accountEntitlement].find(
@@ -69,7 +69,7 @@ export function EntitlementProvider({ children }: PropsWithChildren): ReactEleme
   const startRefresh = (): void => void cache.refreshEntitlements(account);
   const handleChange = useEffectEvent(startRefresh);
   useForegroundEffect(startRefresh);
-  useEffect(() => handleChange(), [account?.userId]);
+  useEffect(() => handleChange(), [account.apiClient]);
   useEffect(() => billing.subscribeToTransactions(() => handleChange()), [billing]);
   useEffect(
     () =>

@@ -5,7 +5,10 @@ import { useMoveSelection } from '../moves/MoveSelectionProvider';
 import { useIsPremium } from './EntitlementProvider';
 import { useOpenPaywall } from './useOpenPaywall';
 
-/** Each method runs `action` at once when it is permitted, and otherwise after a purchase. */
+/**
+ * Each method runs `action` at once when it is permitted, and otherwise after a purchase. A deferred
+ * `action` keeps the values of the render that created it, in which `isPremium` was false.
+ */
 interface PremiumGuard {
   requirePremium: (feature: PremiumFeature, action: () => void) => void;
   requireEditableMove: (action: () => void) => void;

@@ -2,17 +2,18 @@ import {
   isAccountStatusOutdated,
   type Entitlement,
   type EntitlementStatus,
-  type PurchaseProof,
 } from '@boxturtle/domain';
 import { Mutex } from 'async-mutex';
+import type { ApiClient } from '../api/apiClient';
+import { unwrapResult, type ApiResult } from '../api/apiResult';
 import type { Billing, StoreEntitlement } from '../billing/billing';
 import type { Setting, SettingsStore } from '../settings/settingsStore';
 
-/** The entitlement endpoints of the signed-in account. */
 export interface EntitlementAccount {
-  userId: string;
-  getEntitlement: () => Promise<EntitlementStatus>;
-  postProof: (proof: PurchaseProof) => Promise<EntitlementStatus>;
+  /** Null while signed out. */
+  userId: string | null;
+  /** Null while signed out, and while the session is expired. */
+  apiClient: Pick<ApiClient, 'getEntitlement' | 'submitPurchase'> | null;
 }
 
 type EntitlementSetting = Setting<Entitlement | null>;
@@ -27,6 +28,13 @@ export function getAccountEntitlementSetting(userId: string | null): Entitlement
   return { key: `accountEntitlement:${userId}`, defaultValue: null };
 }
 
+/** Resolves to null when `request` fails. */
+function readStatus(
+  request: Promise<ApiResult<EntitlementStatus>>,
+): Promise<EntitlementStatus | null> {
+  return request.then(unwrapResult).catch(() => null);
+}
+
 /** Stores the latest responses of the app store and the server in the device settings. */
 export class EntitlementCache {
   private readonly accountMutex = new Mutex();
@@ -39,7 +47,7 @@ export class EntitlementCache {
   ) {}
 
   /** Never rejects: an unreachable store or server leaves its cached entitlement in effect. */
-  async refreshEntitlements(account: EntitlementAccount | null): Promise<void> {
+  async refreshEntitlements(account: EntitlementAccount): Promise<void> {
     const requestId = ++this.latestRequestId;
     const storeEntitlement = await this.billing.getEntitlement().catch(() => null);
     // A response to a request that started before a purchase must not revoke that purchase.
@@ -47,29 +55,30 @@ export class EntitlementCache {
       if (storeEntitlement) this.savedRequestId = requestId;
       this.saveResponse(STORE_ENTITLEMENT_SETTING, storeEntitlement);
     }
-    if (account) await this.refreshAccount(account, storeEntitlement);
+    await this.refreshAccount(account, storeEntitlement);
   }
 
   /** `storeEntitlement` takes effect synchronously; the promise covers the server's response. */
   async savePurchase(
     storeEntitlement: StoreEntitlement,
-    account: EntitlementAccount | null,
+    account: EntitlementAccount,
   ): Promise<void> {
     this.savedRequestId = ++this.latestRequestId;
     this.saveResponse(STORE_ENTITLEMENT_SETTING, storeEntitlement);
-    if (account) await this.refreshAccount(account, storeEntitlement);
+    await this.refreshAccount(account, storeEntitlement);
   }
 
-  private refreshAccount(
-    account: EntitlementAccount,
+  private async refreshAccount(
+    { userId, apiClient }: EntitlementAccount,
     storeEntitlement: StoreEntitlement | null,
   ): Promise<void> {
-    const setting = getAccountEntitlementSetting(account.userId);
-    return this.accountMutex.runExclusive(async () => {
-      const status = await account.getEntitlement().catch(() => null);
+    if (!apiClient) return;
+    const setting = getAccountEntitlementSetting(userId);
+    await this.accountMutex.runExclusive(async () => {
+      const status = await readStatus(apiClient.getEntitlement());
       this.saveResponse(setting, status);
       if (status && storeEntitlement?.proof && isAccountStatusOutdated(status, storeEntitlement)) {
-        const verifiedStatus = await account.postProof(storeEntitlement.proof).catch(() => null);
+        const verifiedStatus = await readStatus(apiClient.submitPurchase(storeEntitlement.proof));
         this.saveResponse(setting, verifiedStatus);
       }
     });

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Mascot } from '../../../shared/artwork/Mascot';
 import { Banner, Button, ScreenLayout, Text, useShowToast } from '../../../shared/ui';
 import { useStackNavigation, type ScreenProps } from '../../common/routes';
@@ -13,8 +14,15 @@ import { PaywallActions } from './PaywallActions';
 import { getPaywallHeading } from './paywallHeadings';
 import { PlanPicker, PlanPickerPlaceholder } from './PlanPicker';
 
-/** Below this window height, at a font scale of 1, a fixed footer would hide the plans. */
-const MIN_FIXED_FOOTER_WINDOW_HEIGHT = 640;
+/** The height of the whole screen's content at a font scale of 1. */
+const CONTENT_HEIGHT = 750;
+
+/** When the content overflows, the plans and the buy button precede the feature list. */
+function useIsOverflowing(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  return CONTENT_HEIGHT * fontScale > height - insets.top - insets.bottom;
+}
 
 /** Covers each source of premium: a purchase, a restore, a late approval and the account. */
 function useCloseWhenPremium(): void {
@@ -33,7 +41,7 @@ function useCloseWhenPremium(): void {
 
 export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   const { billing } = useServices();
-  const { height, fontScale } = useWindowDimensions();
+  const isOverflowing = useIsOverflowing();
   const purchase = usePurchase();
   const [selectedProductId, setSelectedProductId] = useState<string | null>(null);
   const {
@@ -46,11 +54,10 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
 
   const { headline, reason } = getPaywallHeading(route.params?.feature);
   const selectedPlan = plans?.find((plan) => plan.productId === selectedProductId) ?? plans?.[0];
-  const hasFixedFooter = height / fontScale >= MIN_FIXED_FOOTER_WINDOW_HEIGHT;
   const actions = <PaywallActions plan={selectedPlan} purchase={purchase} />;
 
   return (
-    <ScreenLayout exitButton="close" footer={hasFixedFooter && actions}>
+    <ScreenLayout exitButton="close" footer={!isOverflowing && actions}>
       <View style={styles.heading}>
         <Mascot width={112} />
         <Text role="heading" variant="title" align="center">
@@ -70,7 +77,7 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
           <Button label="Try again" variant="secondary" size="compact" onPress={() => refetch()} />
         </Banner>
       )}
-      <FeatureList />
+      {!isOverflowing && <FeatureList />}
       {isLoading && <PlanPickerPlaceholder />}
       {plans && (
         <PlanPicker
@@ -80,7 +87,8 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
           isDisabled={purchase.isBuying}
         />
       )}
-      {!hasFixedFooter && actions}
+      {isOverflowing && actions}
+      {isOverflowing && <FeatureList />}
     </ScreenLayout>
   );
 }

@@ -32,7 +32,7 @@ const FEATURE_HEADINGS: Record<PremiumFeature, PaywallHeading> = {
     headline: 'Edit all your moves',
     reason: 'Without Premium, this move is read-only.',
   },
-  moveDay: { headline: 'Follow every box', reason: 'See what’s on the truck and what’s home.' },
+  moveDay: { headline: 'Follow every box', reason: 'From the truck to the right room.' },
   budgetReport: {
     headline: 'See where it all goes',
     reason: 'Compare what you planned and paid.',
