@@ -7,6 +7,8 @@ import { Platform } from 'react-native';
 import { AutomationBridge } from './automation/AutomationBridge';
 import { createBrowserPlatformServices } from './browser/browserPlatformServices';
 import { createFakeBilling } from './fakes/fakeBilling';
+import { DevPanel } from './panel/DevPanel';
+import { RevocationReporter } from './panel/RevocationReporter';
 
 const DEV_SERVER_PORT = 3000;
 const isBrowser = Platform.OS === 'web';
@@ -16,6 +18,10 @@ function getDevServerUrl(): string {
   const hostname = isBrowser ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
   return `http://${hostname}:${DEV_SERVER_PORT}`;
 }
+
+/** Automated browsers take screenshots, so they get the panel only with `?devPanel` in the URL. */
+const isPanelVisible =
+  !isBrowser || !navigator.webdriver || new URLSearchParams(location.search).has('devPanel');
 
 const platformServices = isBrowser
   ? createBrowserPlatformServices()
@@ -28,6 +34,8 @@ function DevApp(): ReactElement {
   return (
     <App services={services}>
       <AutomationBridge billing={billing} />
+      <RevocationReporter billing={billing} />
+      {isPanelVisible && <DevPanel billing={billing} />}
     </App>
   );
 }

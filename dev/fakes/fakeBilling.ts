@@ -15,12 +15,16 @@ export type FakePurchaseOutcome = 'succeed' | 'cancel' | 'fail' | 'pending';
 export interface FakeBilling extends Billing {
   /** Applies to the next `buy` call only; later calls succeed. */
   setNextOutcome(outcome: FakePurchaseOutcome): void;
+  getNextOutcome(): FakePurchaseOutcome;
   setReachable(isReachable: boolean): void;
+  isReachable(): boolean;
   /** Starts a yearly subscription outside `buy`. */
   grantPremium(): Promise<void>;
   /** Does nothing when no purchase is pending. */
   completePendingPurchase(): Promise<void>;
   expirePremium(): Promise<void>;
+  /** Returns the tokens that `expirePremium` or a later purchase ended before their expiry. */
+  getRevokedTokens(): Promise<string[]>;
 }
 
 const [MONTHLY_PRODUCT_ID, YEARLY_PRODUCT_ID] = PREMIUM_PRODUCT_IDS;
@@ -31,6 +35,7 @@ const PLANS: Plan[] = [
 const DAY_MS = 86_400_000;
 const PERIOD_MS = { month: 30 * DAY_MS, year: 365 * DAY_MS };
 const PURCHASE_TOKEN_KEY = 'fakeBilling.purchaseToken';
+const REVOKED_TOKENS_KEY = 'fakeBilling.revokedTokens';
 const PENDING_PRODUCT_KEY = 'fakeBilling.pendingProductId';
 
 function getPlan(productId: string): Plan {
@@ -48,7 +53,20 @@ export function createFakeBilling(storage: KeyValueStorage): FakeBilling {
     if (!isStoreReachable) throw new Error('fake store is unreachable');
   }
 
+  async function getRevokedTokens(): Promise<string[]> {
+    return JSON.parse((await storage.getItem(REVOKED_TOKENS_KEY)) ?? '[]');
+  }
+
+  async function revokePurchase(): Promise<void> {
+    const purchaseToken = await storage.getItem(PURCHASE_TOKEN_KEY);
+    if (purchaseToken === null) return;
+    const revokedTokens = [...(await getRevokedTokens()), purchaseToken];
+    await storage.setItem(REVOKED_TOKENS_KEY, JSON.stringify(revokedTokens));
+    await storage.removeItem(PURCHASE_TOKEN_KEY);
+  }
+
   async function savePurchase({ productId, period }: Plan): Promise<void> {
+    await revokePurchase();
     const purchaseId = Math.random().toString(36).slice(2);
     const expiresAt = new Date(Date.now() + PERIOD_MS[period]);
     await storage.setItem(
@@ -110,6 +128,9 @@ export function createFakeBilling(storage: KeyValueStorage): FakeBilling {
     setReachable(isReachable) {
       isStoreReachable = isReachable;
     },
+    getNextOutcome: () => nextOutcome,
+    isReachable: () => isStoreReachable,
+    getRevokedTokens,
     async grantPremium() {
       await savePurchase(getPlan(YEARLY_PRODUCT_ID));
       transactionEmitter.emit();
@@ -121,7 +142,7 @@ export function createFakeBilling(storage: KeyValueStorage): FakeBilling {
       transactionEmitter.emit();
     },
     async expirePremium() {
-      await storage.removeItem(PURCHASE_TOKEN_KEY);
+      await revokePurchase();
       transactionEmitter.emit();
     },
   };

@@ -6,6 +6,9 @@ export interface FakePurchase {
   expiresAt: Date;
 }
 
+/** Precedes a token to tell `verifyFakePurchase` that the fake store has revoked it. */
+export const REVOCATION_PREFIX = 'revoke:';
+
 const TOKEN_PATTERN = /^fake:([\w-]+):([\w.]+):(\d{1,15})$/;
 
 export function formatFakeToken({ purchaseId, productId, expiresAt }: FakePurchase): string {
