@@ -17,6 +17,12 @@ import { PaywallScreen } from '../features/premium/paywall/PaywallScreen';
 import { BoxLinkScreen } from '../features/scanning/BoxLinkScreen';
 import { BoxScannerScreen } from '../features/scanning/BoxScannerScreen';
 import { RestoreGate } from '../features/sync/RestoreGate';
+import { PrivacyScreen } from '../features/legal/PrivacyScreen';
+import { TermsScreen } from '../features/legal/TermsScreen';
+import { useMoveSelection } from '../features/moves/MoveSelectionProvider';
+import { WelcomeScreen } from '../features/onboarding/WelcomeScreen';
+import { PaywallScreen } from '../features/premium/paywall/PaywallScreen';
+import { ShareCardScreen } from '../features/shareCard/ShareCardScreen';
 import { HomeTabs } from './HomeTabs';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -46,6 +52,7 @@ export function RootStack(): ReactElement {
           />
           <Stack.Screen name="BoxScanner" component={BoxScannerScreen} options={FORM_OPTIONS} />
           <Stack.Screen name="BoxLink" component={BoxLinkScreen} options={{ animation: 'none' }} />
+          <Stack.Screen name="ShareCard" component={ShareCardScreen} />
         </>
       ) : (
         <Stack.Screen
@@ -58,6 +65,8 @@ export function RootStack(): ReactElement {
       <Stack.Group navigationKey={String(hasMove)}>
         <Stack.Screen name="Paywall" component={PaywallScreen} options={FORM_OPTIONS} />
         <Stack.Screen name="SignIn" component={SignInScreen} options={FORM_OPTIONS} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );
