@@ -19,9 +19,6 @@ import { BoxScannerScreen } from '../features/scanning/BoxScannerScreen';
 import { RestoreGate } from '../features/sync/RestoreGate';
 import { PrivacyScreen } from '../features/legal/PrivacyScreen';
 import { TermsScreen } from '../features/legal/TermsScreen';
-import { useMoveSelection } from '../features/moves/MoveSelectionProvider';
-import { WelcomeScreen } from '../features/onboarding/WelcomeScreen';
-import { PaywallScreen } from '../features/premium/paywall/PaywallScreen';
 import { ShareCardScreen } from '../features/shareCard/ShareCardScreen';
 import { HomeTabs } from './HomeTabs';
 
