@@ -9,6 +9,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',
+  globalSetup: './e2e/support/globalSetup.ts',
   use: {
     baseURL: `http://localhost:${previewPort}`,
     viewport: { width: 390, height: 844 },

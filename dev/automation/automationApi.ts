@@ -1,9 +1,11 @@
+import type { TokenResponse } from '@boxturtle/domain';
 import type { FakeBilling } from '../fakes/fakeBilling';
 import type { RecordSet } from '../samples/seedRecords';
 
 /** What end-to-end tests and benchmarks can call in the running preview. */
 export interface AutomationApi {
   seedRecords(recordSet: RecordSet): Promise<void>;
+  startSession(email: string, tokenResponse: TokenResponse): Promise<void>;
   billing: FakeBilling;
 }
 

@@ -56,13 +56,12 @@ export class SyncEngine {
     this.isStopped = true;
     this.cleanupCallbacks.forEach((cleanUp) => cleanUp());
     this.scheduleEditSync.cancel();
-    this.recordJob.resetBackoff();
-    this.photoJob.resetBackoff();
+    this.resetBackoff();
   }
 
-  /** Syncs records and then photos, ignoring any backoff. Failures go to `statusStore`. */
+  /** Ends any backoff, then syncs records and photos. Failures go to `statusStore`. */
   async syncAll(): Promise<void> {
-    this.photoJob.resetBackoff();
+    this.resetBackoff();
     await this.recordJob.runNow();
     await this.photoJob.waitUntilIdle();
   }
@@ -71,13 +70,18 @@ export class SyncEngine {
   async retryAll(): Promise<void> {
     this.shouldRequeueSkippedItems = true;
     this.photoSynchronizer.resetRetryDelays();
-    this.photoJob.resetBackoff();
+    this.resetBackoff();
     await this.recordJob.runNow();
   }
 
   /** Ends the debounce delay; timers do not fire while the app is in the background. */
   flushEdits(): void {
     this.scheduleEditSync.flush();
+  }
+
+  private resetBackoff(): void {
+    this.recordJob.resetBackoff();
+    this.photoJob.resetBackoff();
   }
 
   private async attemptRecordSync(): Promise<boolean> {
