@@ -1,6 +1,7 @@
 import { mixed, number, object, string, type ObjectSchema } from 'yup';
 import { isCalendarDate, type CalendarDate } from '../dates';
 import { MOVE_TYPES, type MoveType } from '../moves';
+import { createTextSchema } from '../text';
 
 export const MAX_QUESTION_LENGTH = 1000;
 export const DAILY_QUESTION_LIMIT = 50;
@@ -33,10 +34,7 @@ const calendarDateSchema = string().test(
 );
 
 export const assistantRequestSchema: ObjectSchema<AssistantRequest> = object({
-  text: string()
-    .trim()
-    .required('Type a question first')
-    .max(MAX_QUESTION_LENGTH, 'Keep your question to 1,000 characters'),
+  text: createTextSchema(MAX_QUESTION_LENGTH).required('Type a question first'),
   type: string().required().oneOf(MOVE_TYPES),
   date: calendarDateSchema.required(),
   percentDone: number().required().min(0).max(100),

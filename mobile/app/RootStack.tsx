@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { SignInScreen } from '../features/account/SignInScreen';
+import { AssistantScreen } from '../features/assistant/AssistantScreen';
 import { NewHomeScreen } from '../features/checklist/NewHomeScreen';
 import { TaskDetailScreen } from '../features/checklist/detail/TaskDetailScreen';
 import { TaskFormScreen } from '../features/checklist/form/TaskFormScreen';
@@ -37,6 +38,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
           <Stack.Screen name="TaskForm" component={TaskFormScreen} options={FORM_OPTIONS} />
           <Stack.Screen name="TaskSearch" component={TaskSearchScreen} />
+          <Stack.Screen name="Assistant" component={AssistantScreen} />
           <Stack.Screen name="NewHome" component={NewHomeScreen} />
           <Stack.Screen name="CostForm" component={CostFormScreen} options={FORM_OPTIONS} />
           <Stack.Screen name="Deposits" component={DepositsScreen} />

@@ -9,7 +9,7 @@ export function createQueryClient(recordStore: RecordStore): QueryClient {
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, gcTime: Infinity, retry: false },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });
   recordStore.subscribeToCommits((savedRows) => {
