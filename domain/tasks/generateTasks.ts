@@ -8,7 +8,7 @@ import { isCustomTask, UNEDITED_TASK_STATE, type Task, type TaskRecord } from '.
 import { listTemplateInstances } from './templateInstances';
 import { getWeekOffset } from './weeks';
 
-type TaskSource = Omit<TaskRecord, 'updatedAt' | 'deleted'>;
+type TaskSource = Omit<TaskRecord, 'updatedAt' | 'deleted'> & Pick<Task, 'isApplicable'>;
 
 const TEMPLATES_BY_KEY = new Map<string | null, TaskTemplate>(
   TASK_TEMPLATES.map((template) => [template.key, template]),
@@ -28,14 +28,14 @@ function listTaskSources(move: Move, rooms: Room[], records: TaskRecord[]): Task
     ({ id, title, template, roomId }): TaskSource => {
       // A change of roomType changes the packing task's id; the room's stored row still applies.
       const record = recordsById[id] ?? (roomId === null ? undefined : recordsByRoomId.get(roomId));
-      const defaults = { ...UNEDITED_TASK_STATE, id, moveId: move.id, roomId };
+      const defaults = { ...UNEDITED_TASK_STATE, id, moveId: move.id, roomId, isApplicable: true };
       return { ...defaults, ...record, title, templateKey: template.key, list: template.list };
     },
   );
   const generatedIds = new Set(templateSources.map((source) => source.id));
-  const customOrDoneRecords = records.filter(
-    (record) => !generatedIds.has(record.id) && (isCustomTask(record) || record.done),
-  );
+  const customOrDoneRecords = records
+    .filter((record) => !generatedIds.has(record.id) && (isCustomTask(record) || record.done))
+    .map((record) => ({ ...record, isApplicable: isCustomTask(record) }));
   return [...templateSources, ...customOrDoneRecords];
 }
 

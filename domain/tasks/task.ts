@@ -34,6 +34,8 @@ export interface Task extends Omit<TaskRecord, 'updatedAt' | 'deleted'> {
   /** Null for a custom task, and for a `templateKey` from a newer app version. */
   template: TaskTemplate | null;
   isCustom: boolean;
+  /** False for a template task that is listed only because it is done. */
+  isApplicable: boolean;
   why: string;
   tips: string[];
   dayOffset: number;

@@ -25,7 +25,15 @@ export function useTaskActions(list: TaskList): TaskActions {
   const showToast = useShowToast();
   const offerReminders = useOfferReminders();
 
+  const reopenInapplicableTask = (task: Task): Promise<boolean> =>
+    runUndoableWrite({
+      message: 'Removed, since it no longer applies to this move',
+      apply: (writer) => setTasksDone(writer, [task], false),
+      revert: (writer) => setTasksDone(writer, [task], true),
+    });
+
   const setTaskDone = useLatestCallback(async (task: Task, isDone: boolean) => {
+    if (!isDone && !task.isApplicable) return reopenInapplicableTask(task);
     const message = isDone ? getCompletionMessage(listTasks, task) : undefined;
     device.playHaptic(message ? 'success' : 'light');
     const isSaved = await runWrite((writer) => setTasksDone(writer, [task], isDone));

@@ -88,3 +88,14 @@ it('shows 100% when the last task is completed', async () => {
 
   expect(await screen.findByLabelText('100% done')).toBeOnTheScreen();
 });
+
+it('offers Undo when reopening removes a task that no longer applies', async () => {
+  const houseTasks = generateTasks(buildMove({ moveType: 'house' }), [], []);
+  const task = houseTasks.find(({ template }) => !template.moveTypes.includes('apartment'));
+  await renderApp({ records: { task: [buildTaskRecord(task, { done: true })] } });
+  await pressByRole('checkbox', task.title);
+
+  await pressByRole('button', 'Undo');
+
+  expect(await screen.findByRole('checkbox', { name: task.title })).toBeChecked();
+});
