@@ -26,7 +26,11 @@ async function searchTasks(page, text) {
 
 export default [
   { name: 'home' },
-  { name: 'early', records: buildMoveRecords(80) },
+  {
+    name: 'reminder-offer',
+    records: buildMoveRecords(80),
+    navigate: (page) => pressByRole(page, 'checkbox', /lease/),
+  },
   { name: 'moving-day', records: buildMoveRecords(0) },
   { name: 'complete', records: buildCompletedMove() },
   {

@@ -1,0 +1,189 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildMove, getDateFromToday } from '../../../../dev/samples/recordBuilders';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressByRole,
+  setAppState,
+} from '../../../__tests__/support/interactions';
+import { renderApp } from '../../../__tests__/support/renderApp';
+
+const NOTICE_TITLE = 'Give your landlord written notice';
+const NOTICE_ROW = new RegExp(`^${NOTICE_TITLE},`);
+
+function renderWithDaysLeft(daysLeft) {
+  return renderApp({ records: { move: [buildMove({ movingDate: getDateFromToday(daysLeft) })] } });
+}
+
+async function openNoticeTask() {
+  const app = await renderApp();
+  await pressButton(NOTICE_ROW);
+  return app;
+}
+
+it.each([
+  [60, '60 days left'],
+  [1, '1 day left'],
+  [0, 'Moving day'],
+  [-3, 'Moved'],
+])('with %i days left the header reads %p', async (daysLeft, name) => {
+  await renderWithDaysLeft(daysLeft);
+
+  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+});
+
+it('marks a task with a long lead time when the move is over eight weeks away', async () => {
+  await renderWithDaysLeft(90);
+
+  expect(screen.getByRole('button', { name: NOTICE_ROW })).toHaveTextContent(/Start now/);
+});
+
+describe('past weeks', () => {
+  async function expandPastWeeks() {
+    const app = await renderWithDaysLeft(10);
+    await pressButton(/^Catch-up/);
+    return app;
+  }
+
+  it('start collapsed', async () => {
+    await renderWithDaysLeft(10);
+
+    expect(screen.getByRole('button', { name: /^Catch-up/ })).toBeCollapsed();
+  });
+
+  it('list critical tasks first', async () => {
+    await expandPastWeeks();
+
+    expect(screen.getAllByRole('button', { name: /Overdue/ })[0]).toHaveTextContent(/Don’t miss/);
+  });
+
+  it('leave nothing overdue after the bulk reschedule', async () => {
+    await expandPastWeeks();
+
+    await pressButton('Spread them out');
+
+    expect(await screen.findByLabelText('0 overdue')).toBeOnTheScreen();
+  });
+
+  it('return when the bulk reschedule is undone', async () => {
+    await expandPastWeeks();
+    await pressButton('Spread them out');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByRole('button', { name: /left from weeks 8 to 3/ })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Mark done', { done: true }],
+    ['Hide', { hidden: true }],
+  ])('apply %p to each selected task', async (label, expected) => {
+    const { readRecords } = await expandPastWeeks();
+    await pressButton('Select');
+    await pressByRole('checkbox', `Select ${NOTICE_TITLE}`);
+    await pressByRole('checkbox', 'Select Book your movers');
+
+    await pressButton(label);
+
+    expect(await readRecords('task')).toMatchObject([expected, expected]);
+  });
+});
+
+describe('hiding', () => {
+  it('removes the task from the list', async () => {
+    await openNoticeTask();
+
+    await pressButton('Hide task');
+
+    await screen.findByRole('button', { name: 'Add task' });
+    expect(screen.queryByRole('checkbox', { name: NOTICE_TITLE })).toBeNull();
+  });
+
+  it('is available as a screen reader action', async () => {
+    const { readRecords } = await renderApp();
+
+    fireEvent(screen.getByRole('button', { name: NOTICE_ROW }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'Hide' },
+    });
+
+    await screen.findByText('1 task hidden');
+    expect(await readRecords('task')).toMatchObject([{ hidden: true }]);
+  });
+
+  it('is reversible from the task', async () => {
+    const { readRecords } = await openNoticeTask();
+    await pressButton('Hide task');
+    await pressButton('Search tasks');
+    await enterText('Search tasks', 'written notice');
+    await pressButton(NOTICE_ROW);
+
+    await pressButton('Unhide task');
+
+    expect(await readRecords('task')).toMatchObject([{ hidden: false }]);
+  });
+});
+
+describe('notes', () => {
+  it('are saved on leaving the screen', async () => {
+    const { readRecords } = await openNoticeTask();
+    await enterText('Your notes', 'Sent by email');
+
+    await pressButton('Back');
+
+    expect(await readRecords('task')).toMatchObject([{ notes: 'Sent by email' }]);
+  });
+
+  it('are saved when the app moves to the background', async () => {
+    const { readRecords } = await openNoticeTask();
+    await enterText('Your notes', 'Sent by email');
+
+    await setAppState('background');
+
+    expect(await readRecords('task')).toMatchObject([{ notes: 'Sent by email' }]);
+  });
+
+  it('show an inline message above 1,000 characters', async () => {
+    await openNoticeTask();
+
+    await enterText('Your notes', 'x'.repeat(1001));
+
+    expect(screen.getByText('Keep it to 1,000 characters (1 too many)')).toBeOnTheScreen();
+  });
+
+  it('ask before unsaved text is discarded', async () => {
+    await openNoticeTask();
+    await enterText('Your notes', 'x'.repeat(1001));
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+it('links the essentials task to the Essentials tab', async () => {
+  await renderApp();
+  await pressButton('Search tasks');
+  await enterText('Search tasks', 'pack essentials bag');
+  await pressButton(/^Pack .*essentials bag/);
+
+  await pressButton('Open your essentials bag');
+
+  expect(await screen.findByRole('tab', { name: 'Essentials' })).toBeSelected();
+});
+
+it('counts a custom New Home Setup task in its own progress only', async () => {
+  await renderApp({ isPremium: true });
+  await openTab('More');
+  await pressButton(/^New home setup/);
+  await pressButton('Add task');
+  await enterText('Title', 'Hang the porch light');
+  await pressButton('Save');
+
+  await pressByRole('checkbox', 'Hang the porch light');
+
+  await waitFor(() =>
+    expect(screen.getByRole('progressbar')).toHaveAccessibleName(/^1 of \d+ done$/),
+  );
+  expect(screen.getByLabelText('0% done', { includeHiddenElements: true })).toBeOnTheScreen();
+});
