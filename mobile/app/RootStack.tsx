@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { SignInScreen } from '../features/account/SignInScreen';
 import { AssistantScreen } from '../features/assistant/AssistantScreen';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { NewHomeScreen } from '../features/checklist/NewHomeScreen';
 import { TaskDetailScreen } from '../features/checklist/detail/TaskDetailScreen';
 import { TaskFormScreen } from '../features/checklist/form/TaskFormScreen';
@@ -12,7 +13,10 @@ import { CostFormScreen } from '../features/costs/form/CostFormScreen';
 import { BudgetReportScreen } from '../features/costs/report/BudgetReportScreen';
 import { MoveDayScreen } from '../features/moveDay/MoveDayScreen';
 import { MoveDayScannerScreen } from '../features/moveDay/scanner/MoveDayScannerScreen';
+import { ActiveMoveSheet } from '../features/moves/ActiveMoveSheet';
 import { useMoveSelection } from '../features/moves/MoveSelectionProvider';
+import { MovesScreen } from '../features/moves/MovesScreen';
+import { NewMoveScreen } from '../features/onboarding/NewMoveScreen';
 import { WelcomeScreen } from '../features/onboarding/WelcomeScreen';
 import { PaywallScreen } from '../features/premium/paywall/PaywallScreen';
 import { BoxLinkScreen } from '../features/scanning/BoxLinkScreen';
@@ -21,6 +25,9 @@ import { RestoreGate } from '../features/sync/RestoreGate';
 import { PrivacyScreen } from '../features/legal/PrivacyScreen';
 import { TermsScreen } from '../features/legal/TermsScreen';
 import { ShareCardScreen } from '../features/shareCard/ShareCardScreen';
+import { RoomsScreen } from '../features/rooms/RoomsScreen';
+import { MoveTypeScreen } from '../features/settings/MoveTypeScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { HomeTabs } from './HomeTabs';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -28,10 +35,19 @@ const Stack = createNativeStackNavigator<StackParamList>();
 // Not presentation: 'modal', because a native modal would cover sheets and toasts.
 const FORM_OPTIONS = { animation: 'slide_from_bottom', animationDuration: 220 } as const;
 
+function renderLayout({ children }: PropsWithChildren): ReactElement {
+  return (
+    <>
+      {children}
+      <ActiveMoveSheet />
+    </>
+  );
+}
+
 export function RootStack(): ReactElement {
   const hasMove = useMoveSelection().currentMove !== undefined;
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator layout={renderLayout} screenOptions={{ headerShown: false }}>
       {hasMove ? (
         <>
           <Stack.Screen name="Home" component={HomeTabs} />
@@ -52,6 +68,10 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="BoxScanner" component={BoxScannerScreen} options={FORM_OPTIONS} />
           <Stack.Screen name="BoxLink" component={BoxLinkScreen} options={{ animation: 'none' }} />
           <Stack.Screen name="ShareCard" component={ShareCardScreen} />
+          <Stack.Screen name="Moves" component={MovesScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="MoveType" component={MoveTypeScreen} options={FORM_OPTIONS} />
+          <Stack.Screen name="Rooms" component={RoomsScreen} />
         </>
       ) : (
         <Stack.Screen
@@ -66,6 +86,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="SignIn" component={SignInScreen} options={FORM_OPTIONS} />
         <Stack.Screen name="Terms" component={TermsScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="NewMove" component={NewMoveScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

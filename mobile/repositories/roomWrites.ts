@@ -14,3 +14,41 @@ export async function createRoom(
   const sortIndex = Math.max(-1, ...usedIndexes) + 1;
   await writer.createRecord('room', id, { ...values, moveId, sortIndex });
 }
+
+interface RoomDeletion {
+  roomId: string;
+  /** The boxes that the room had when the user deleted it. */
+  boxIds: string[];
+  /** Null when `boxIds` is empty. */
+  destinationRoomId: string | null;
+}
+
+/** Skips a box that has since been deleted or assigned to a room other than `sourceRoomId`. */
+async function reassignBoxes(
+  writer: RecordWriter,
+  boxIds: string[],
+  sourceRoomId: string,
+  targetRoomId: string,
+): Promise<void> {
+  for (const boxId of boxIds) {
+    const box = await writer.getRecord('box', boxId);
+    if (box.deleted || box.roomId !== sourceRoomId) continue;
+    await writer.updateRecord('box', boxId, { roomId: targetRoomId });
+  }
+}
+
+export async function deleteRoom(
+  writer: RecordWriter,
+  { roomId, boxIds, destinationRoomId }: RoomDeletion,
+): Promise<void> {
+  if (destinationRoomId !== null) await reassignBoxes(writer, boxIds, roomId, destinationRoomId);
+  await writer.deleteRecord('room', roomId);
+}
+
+export async function restoreRoom(
+  writer: RecordWriter,
+  { roomId, boxIds, destinationRoomId }: RoomDeletion,
+): Promise<void> {
+  await writer.restoreRecord('room', roomId);
+  if (destinationRoomId !== null) await reassignBoxes(writer, boxIds, destinationRoomId, roomId);
+}

@@ -48,6 +48,7 @@ export type StackParamList = {
   Privacy: undefined;
 
   Settings: undefined;
+  MoveType: undefined;
   Rooms: undefined;
   SignIn: undefined;
 };

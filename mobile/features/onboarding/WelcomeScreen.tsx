@@ -5,17 +5,39 @@ import { ProgressIllustration } from '../../shared/artwork/ProgressIllustration'
 import { GUTTER, spacing } from '../../shared/theme';
 import { Button, RowContent, ScrollBody, Text } from '../../shared/ui';
 import type { ScreenProps } from '../common/routes';
+import { useServices } from '../common/useServices';
+
+/** The space above and below the titles, as a fraction of the window's height. */
+const TITLE_PADDING_RATIO = 0.1;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const { apiUrl } = useServices();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   return (
     <ScrollBody
-      footer={<Button label="Plan my move" onPress={() => navigation.navigate('NewMove')} />}
+      footer={
+        <>
+          <Button label="Plan my move" onPress={() => navigation.navigate('NewMove')} />
+          {apiUrl !== null && (
+            <Button
+              label="I already have an account"
+              variant="text"
+              size="compact"
+              onPress={() => navigation.navigate('SignIn')}
+            />
+          )}
+        </>
+      }
     >
       <View style={styles.illustration}>
         <ProgressIllustration width={width} percentDone={30}>
-          <View style={[styles.titles, { marginTop: insets.top }]}>
+          <View
+            style={[
+              styles.titles,
+              { marginTop: insets.top, paddingVertical: height * TITLE_PADDING_RATIO },
+            ]}
+          >
             <Text role="heading" variant="countdown">
               Boxturtle
             </Text>
@@ -51,5 +73,5 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 
 const styles = StyleSheet.create({
   illustration: { marginHorizontal: -GUTTER, marginTop: -spacing.sm },
-  titles: { gap: spacing.xs, paddingHorizontal: GUTTER, paddingVertical: 56 },
+  titles: { gap: spacing.xs, paddingHorizontal: GUTTER },
 });

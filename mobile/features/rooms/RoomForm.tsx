@@ -7,8 +7,6 @@ import {
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../shared/theme';
 import { Button, FormTextField, RowGroup, SwitchRow } from '../../shared/ui';
 import { RoomColorField } from './RoomColorField';
 import { RoomTypeField } from './RoomTypeField';
@@ -20,17 +18,9 @@ interface RoomFormProps {
   /** The initial `isOrigin` of a new room. */
   isOrigin: boolean;
   onSubmit: (values: RoomValues) => Promise<void> | void;
-  /** Adds a delete button. */
-  onDelete?: () => void;
 }
 
-export function RoomForm({
-  room,
-  otherRooms,
-  isOrigin,
-  onSubmit,
-  onDelete,
-}: RoomFormProps): ReactElement {
+export function RoomForm({ room, otherRooms, isOrigin, onSubmit }: RoomFormProps): ReactElement {
   const { control, handleSubmit } = useForm({
     defaultValues: {
       name: room?.name ?? '',
@@ -84,17 +74,7 @@ export function RoomForm({
           onChange={originField.onChange}
         />
       </RowGroup>
-      <View style={styles.actions}>
-        {onDelete && (
-          <Button label="Delete room" variant="danger" onPress={onDelete} style={styles.action} />
-        )}
-        <Button label="Save room" onPress={submitForm} style={styles.action} />
-      </View>
+      <Button label="Save room" onPress={submitForm} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
-});

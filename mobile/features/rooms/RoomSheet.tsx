@@ -16,11 +16,9 @@ interface OpenRoomSheetProps {
   /** Called after the commit, before `onClose`. */
   onSaved?: (roomId: string) => void;
   onClose: () => void;
-  /** Adds a delete button. */
-  onDelete?: () => void;
 }
 
-function OpenRoomSheet({ room, onSaved, onClose, ...formProps }: OpenRoomSheetProps): ReactElement {
+function OpenRoomSheet({ room, isOrigin, onSaved, onClose }: OpenRoomSheetProps): ReactElement {
   const moveId = useCurrentMove().id;
   const rooms = useRooms(moveId);
   const runWrite = useWrite();
@@ -41,7 +39,7 @@ function OpenRoomSheet({ room, onSaved, onClose, ...formProps }: OpenRoomSheetPr
   return (
     <Sheet isOpen title={initialRoom ? 'Edit room' : 'New room'} onClose={onClose}>
       <RoomForm
-        {...formProps}
+        isOrigin={isOrigin}
         room={initialRoom}
         otherRooms={rooms.filter(({ id }) => id !== roomId)}
         onSubmit={saveRoom}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import appConfig from '../../app.json';
+import { Mascot } from '../../shared/artwork/Mascot';
+import { spacing } from '../../shared/theme';
+import { RowGroup, ScreenLayout, Text } from '../../shared/ui';
+import { ReminderSection } from '../reminders/ReminderSection';
+import { AppearanceSection } from './AppearanceSection';
+import { DeleteMoveRow } from './DeleteMoveRow';
+import { MoveSection } from './MoveSection';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <ScreenLayout title="Settings">
+      <MoveSection />
+      <ReminderSection />
+      <AppearanceSection />
+      <RowGroup>
+        <DeleteMoveRow />
+      </RowGroup>
+      <View style={styles.version}>
+        <Mascot width={48} />
+        <Text variant="caption" color="onSurfaceVariant">
+          Boxturtle {appConfig.expo.version}
+        </Text>
+      </View>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  version: { alignItems: 'center', gap: spacing.xs },
+});
