@@ -27,12 +27,30 @@ export interface MoveContext {
   percentDone: number;
   /** The moving-list tasks of the move type, by due date. */
   tasks: ScheduledTask[];
+  overdueTasks: ScheduledTask[];
 }
 
 function isTemplateOpen(template: TaskTemplate, request: AssistantRequest): boolean {
   if (request.openTaskKeys) return request.openTaskKeys.includes(template.key);
   const defaultMove = { ...DEFAULT_HOUSEHOLD, moveType: request.type };
   return request.percentDone < 100 && isTemplateApplicable(template, defaultMove);
+}
+
+/** Without `openTaskKeys`, the earliest `percentDone` percent of `tasks` are assumed to be done. */
+function findOverdueTasks(
+  tasks: ScheduledTask[],
+  request: AssistantRequest,
+  today: CalendarDate,
+): ScheduledTask[] {
+  const openTasks = tasks.filter((task) => task.isOpen);
+  const doneCount = request.openTaskKeys
+    ? 0
+    : Math.ceil((openTasks.length * request.percentDone) / 100);
+  return openTasks.slice(doneCount).filter((task) => task.dueDate < today);
+}
+
+export function getClientDate(request: AssistantRequest): CalendarDate {
+  return request.clientDate ?? getLocalDate(new Date());
 }
 
 export function createMoveContext(request: AssistantRequest): MoveContext {
@@ -45,10 +63,13 @@ export function createMoveContext(request: AssistantRequest): MoveContext {
     isCritical: template.isCritical ?? false,
     isOpen: isTemplateOpen(template, request),
   }));
+  const today = getClientDate(request);
+  const sortedTasks = sortBy(tasks, 'dueDate');
   return {
-    today: request.clientDate ?? getLocalDate(new Date()),
+    today,
     movingDate: request.date,
     percentDone: request.percentDone,
-    tasks: sortBy(tasks, 'dueDate'),
+    tasks: sortedTasks,
+    overdueTasks: findOverdueTasks(sortedTasks, request, today),
   };
 }

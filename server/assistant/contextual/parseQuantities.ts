@@ -7,7 +7,7 @@ const NUMBER_WORD_PATTERN = new RegExp(`\\b(${NUMBER_WORDS.join('|')})\\b`, 'g')
 const NUMBER = String.raw`(?<![\d.])(\d{1,6}(?:\.\d+)?)(?!\d)`;
 const SQUARE_FEET_PER_BEDROOM = 550;
 const FULL_DAY_HOUR_COUNT = 8;
-/** A smaller amount in a question about tipping is a proposed tip or an hourly rate. */
+/** A smaller amount in a question about tipping is probably an hourly rate. */
 const MIN_BILL_AMOUNT = 200;
 
 /** A property is undefined when the question does not state it. */
@@ -50,11 +50,13 @@ function findHourCount(text: string): number | undefined {
   return /\b(all|full|whole|entire)[ -]day\b/.test(text) ? FULL_DAY_HOUR_COUNT : undefined;
 }
 
+/** Requires a word such as "bill" beside the amount, which could otherwise be a proposed tip. */
 function findBillAmount(text: string): number | undefined {
-  const otherUnits = String.raw`(?:\$|dollars|bucks)? *(?:mi\b|mile|km|lb|pound|sq|box|each|per\b|an hour|/)`;
-  return [...text.matchAll(new RegExp(`${NUMBER}(?![ -]*${otherUnits})`, 'g'))]
-    .map((match) => Number(match[1]))
-    .find((amount) => amount >= MIN_BILL_AMOUNT);
+  const labeledPattern = String.raw`(?:bill|total|cost|quote|charg|paid|paying|move (?:is|was))\D{0,15}${NUMBER}(?![ -]*(?:mi|km|lb|sq))`;
+  const amount =
+    findCount(text, String.raw`(?:dollar |\$ ?)?(?:bill|move\b|moving|job|total)`) ??
+    Number(new RegExp(labeledPattern).exec(text)?.[1] ?? /\bon (?:a )?\$(\d+)/.exec(text)?.[1]);
+  return amount >= MIN_BILL_AMOUNT ? amount : undefined;
 }
 
 export function parseQuantities(question: string): Quantities {

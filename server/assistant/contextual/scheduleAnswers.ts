@@ -37,10 +37,6 @@ function joinParagraphs(...paragraphs: string[]): string {
   return compact(paragraphs).join('\n\n');
 }
 
-function getOverdueTasks({ tasks, today }: MoveContext): ScheduledTask[] {
-  return tasks.filter((task) => task.isOpen && task.dueDate < today);
-}
-
 function describeWeek(context: MoveContext, startDate: CalendarDate): string {
   const endDate = addDays(startDate, DAYS_PER_WEEK - 1);
   const period = `from ${startDate === context.today ? 'today' : formatDay(startDate)} through ${formatDay(endDate)}`;
@@ -68,7 +64,7 @@ export function describeCountdown({ today, movingDate }: MoveContext): string {
 export function describeThisWeek(context: MoveContext): string {
   return joinParagraphs(
     describeWeek(context, context.today),
-    formatTaskList('Still open from earlier:', getOverdueTasks(context), MAX_SECONDARY_TASK_COUNT),
+    formatTaskList('Still open from earlier:', context.overdueTasks, MAX_SECONDARY_TASK_COUNT),
   );
 }
 
@@ -77,7 +73,7 @@ export function describeNextWeek(context: MoveContext): string {
 }
 
 export function describeProgress(context: MoveContext): string {
-  const overdueTasks = getOverdueTasks(context);
+  const { overdueTasks } = context;
   const status = `You're ${context.percentDone}% done. ${describeCountdown(context)}`;
   if (overdueTasks.length === 0) {
     return joinParagraphs(`You're on track. ${status}`, formatNextTasks(context));

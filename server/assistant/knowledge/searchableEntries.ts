@@ -2,12 +2,16 @@ import { TASK_TEMPLATES, type TaskTemplate } from '@boxturtle/domain';
 import lowerCase from 'lodash/lowerCase';
 import { KNOWLEDGE_ENTRIES } from './index';
 import type { KnowledgeEntry } from './knowledgeEntry';
-import offTopicSubjects from './offTopicSubjects.json';
+import generalSubjects from './offTopic/generalSubjects.json';
+import homonymSubjects from './offTopic/homonymSubjects.json';
 
 export interface SearchableEntry extends KnowledgeEntry {
   /** A question whose best match is `offTopic` is declined. */
   source: 'knowledge' | 'template' | 'offTopic';
 }
+
+/** A knowledge entry answers the timing question of these templates. */
+const LINKED_TASK_KEYS = new Set(KNOWLEDGE_ENTRIES.flatMap(({ taskKeys = [] }) => taskKeys));
 
 export function getTemplateTitle({ title, roomType }: TaskTemplate): string {
   return title.replace('{room}', lowerCase(roomType));
@@ -15,10 +19,11 @@ export function getTemplateTitle({ title, roomType }: TaskTemplate): string {
 
 function convertTemplate(template: TaskTemplate): SearchableEntry {
   const title = getTemplateTitle(template);
+  const timingQuestion = `When should I ${title.replace(/\byour\b/g, 'my')}`;
   return {
     source: 'template',
     id: `template:${template.key}`,
-    questions: [title],
+    questions: LINKED_TASK_KEYS.has(template.key) ? [title] : [title, timingQuestion],
     answer: `${title}. ${template.why}\n\n${template.tips.join(' ')}`,
     moveTypes: template.moveTypes,
     taskKeys: [template.key],
@@ -28,5 +33,9 @@ function convertTemplate(template: TaskTemplate): SearchableEntry {
 export const SEARCHABLE_ENTRIES: readonly SearchableEntry[] = [
   ...KNOWLEDGE_ENTRIES.map((entry) => ({ ...entry, source: 'knowledge' as const })),
   ...TASK_TEMPLATES.map(convertTemplate),
-  ...offTopicSubjects.map((subject) => ({ ...subject, answer: '', source: 'offTopic' as const })),
+  ...[...generalSubjects, ...homonymSubjects].map((subject) => ({
+    ...subject,
+    answer: '',
+    source: 'offTopic' as const,
+  })),
 ];

@@ -6,6 +6,9 @@ import synonyms from './lexicon/synonyms.json';
 import unstemmedWords from './lexicon/unstemmedWords.json';
 
 const MAX_PHRASE_WORD_COUNT = 5;
+const NUMBER_PATTERN = /^(\d+|one|two|three|four|five|six|seven|eight|nine|ten)$/;
+/** Every number has this stem, so the synonym "0 bed" matches "2 bed" and "three bed". */
+const NUMBER_STEM = '0';
 
 const EXPANSIONS = new Map(
   Object.entries(abbreviations).flatMap(([expansion, shortForms]) =>
@@ -13,7 +16,7 @@ const EXPANSIONS = new Map(
   ),
 );
 const STOP_WORDS = new Set(stopWords.flatMap((line) => line.split(' ')));
-/** Words whose stem has another meaning, such as "boxing" and "books". */
+/** Words whose stem has another meaning, such as "boxing", and the numbers of forms and rules. */
 const UNSTEMMED_WORDS = new Set(unstemmedWords.flatMap((line) => line.split(' ')));
 
 /** Maps each stemmed phrase to the terms that replace it; none for the empty key. */
@@ -25,8 +28,11 @@ const CANONICAL_TERMS = new Map(
   ),
 );
 
+export const SYNONYM_WORDS = Object.values(synonyms).flatMap(splitWords);
+
 export function stemWord(word: string): string {
-  return UNSTEMMED_WORDS.has(word) ? word : stemmer(word);
+  if (UNSTEMMED_WORDS.has(word)) return word;
+  return NUMBER_PATTERN.test(word) ? NUMBER_STEM : stemmer(word);
 }
 
 function stemPhrase(phrase: string): string[] {
@@ -35,7 +41,7 @@ function stemPhrase(phrase: string): string[] {
 
 /** Returns the normalized words and numbers of `text`, with abbreviations and slang expanded. */
 export function splitWords(text: string): string[] {
-  const words = normalizeSearchText(text).match(/\d+|[^\d ]+/g) ?? [];
+  const words = normalizeSearchText(text.replace(/\$+/g, ' dollars ')).match(/\d+|[^\d ]+/g) ?? [];
   return words.flatMap((word) => EXPANSIONS.get(word) ?? word);
 }
 
@@ -49,7 +55,7 @@ function matchPhrase(stems: string[]): { terms: string[]; wordCount: number } | 
 }
 
 function isContentWord(word: string): boolean {
-  return word.length > 1 && !STOP_WORDS.has(word) && !/^\d+$/.test(word);
+  return word.length > 1 && !STOP_WORDS.has(word) && stemWord(word) !== NUMBER_STEM;
 }
 
 /** Returns the distinct index terms of `words`: stemmed, canonical and without stop words. */

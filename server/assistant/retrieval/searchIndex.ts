@@ -1,75 +1,72 @@
 import type { MoveType } from '@boxturtle/domain';
 import countBy from 'lodash/countBy';
+import difference from 'lodash/difference';
 import orderBy from 'lodash/orderBy';
+import sumBy from 'lodash/sumBy';
 import MiniSearch from 'minisearch';
 import type { SearchableEntry } from '../knowledge/searchableEntries';
-import { extractTerms, splitWords } from './extractTerms';
-import { scoreDocument } from './scoreDocument';
-import { createSearchDocument } from './searchDocument';
+import { extractTerms, splitWords, SYNONYM_WORDS } from './extractTerms';
+import { findMentionedMoveType } from './findMentionedMoveType';
+import { scoreMatch, type ParsedQuestion } from './matchFeatures';
+import { createSearchDocument, extractNgrams } from './searchDocument';
 import { createSpellingCorrector } from './spellingCorrector';
-import { createTermWeightGetter } from './termWeights';
+import { createTermWeights } from './termWeights';
 
-const CANDIDATE_COUNT = 40;
-
-export interface ParsedQuestion {
-  /** Normalized and spell-corrected, including stop words and numbers. */
-  words: string[];
-  terms: string[];
-}
+const CANDIDATE_COUNT = 50;
+/** The odds of the outcome that no entry answers the question. */
+const NO_MATCH_ODDS = 1;
 
 export interface EntryMatch {
   entry: SearchableEntry;
-  score: number;
+  /** From 0 to 1. It falls when the match is weak and when other entries match as well. */
   confidence: number;
 }
 
 export interface SearchIndex {
   parseQuestion(text: string): ParsedQuestion;
   /** Returns the best match first. */
-  findMatches(question: ParsedQuestion, moveType: MoveType): EntryMatch[];
+  findMatches(question: ParsedQuestion, requestMoveType: MoveType): EntryMatch[];
 }
 
-function getMoveTypeFactor({ moveTypes }: SearchableEntry, moveType: MoveType): number {
-  if (!moveTypes) return 1;
-  return moveTypes.includes(moveType) ? 1.08 : 0.88;
+function countDomainWords(entries: readonly SearchableEntry[]): Map<string, number> {
+  const entryWords = entries.flatMap(({ questions, keywords = '', answer }) =>
+    splitWords([...questions, keywords, answer].join(' ')),
+  );
+  return new Map(Object.entries(countBy([...entryWords, ...SYNONYM_WORDS])));
 }
 
 export function createSearchIndex(entries: readonly SearchableEntry[]): SearchIndex {
   const documents = entries.map(createSearchDocument);
-  const getTermWeight = createTermWeightGetter(documents);
-  const domainWords = entries.flatMap(({ questions, keywords = '', answer }) =>
-    splitWords([...questions, keywords, answer].join(' ')),
-  );
-  const correctSpelling = createSpellingCorrector(new Map(Object.entries(countBy(domainWords))));
-  const miniSearch = new MiniSearch({ fields: ['phrasingTerms', 'allTerms'] });
+  const weights = createTermWeights(documents);
+  const correctSpelling = createSpellingCorrector(countDomainWords(entries));
+  const miniSearch = new MiniSearch({ fields: ['questionTerms', 'allTerms'] });
   miniSearch.addAll(
-    documents.map(({ phrasings, termStrengths }, index) => ({
+    documents.map(({ phrasings, keywordTerms, termStrengths }, index) => ({
       id: index,
-      phrasingTerms: phrasings.flat().join(' '),
+      questionTerms: [...phrasings.flat(), ...keywordTerms].join(' '),
       allTerms: [...termStrengths.keys()].join(' '),
     })),
   );
 
   function parseQuestion(text: string): ParsedQuestion {
     const words = correctSpelling(splitWords(text));
-    return { words, terms: extractTerms(words) };
+    const terms = extractTerms(words);
+    return { words, terms, ngrams: difference(extractNgrams(words), terms) };
   }
 
-  function findMatches({ terms }: ParsedQuestion, moveType: MoveType): EntryMatch[] {
-    const results = miniSearch.search(terms.join(' '), { boostTerm: getTermWeight });
-    const matches = results.slice(0, CANDIDATE_COUNT).flatMap((result) => {
-      const document = documents[result.id];
-      if (!document) return [];
-      const { questionCoverage, phrasingCoverage, confidence } = scoreDocument(
-        document,
-        terms,
-        getTermWeight,
-      );
-      const score =
-        (questionCoverage + 0.4 * phrasingCoverage) * getMoveTypeFactor(document.entry, moveType);
-      return { entry: document.entry, score, confidence };
-    });
-    return orderBy(matches, 'score', 'desc');
+  function findMatches(question: ParsedQuestion, requestMoveType: MoveType): EntryMatch[] {
+    const moveType = findMentionedMoveType(question.terms) ?? requestMoveType;
+    const candidates = miniSearch
+      .search(question.terms.join(' '), { boostTerm: weights.getTermWeight })
+      .slice(0, CANDIDATE_COUNT)
+      .flatMap(({ id }) => documents[id] ?? [])
+      .map((document) => ({
+        entry: document.entry,
+        odds: Math.exp(scoreMatch({ question, moveType, document, weights })),
+      }));
+    const totalOdds = NO_MATCH_ODDS + sumBy(candidates, 'odds');
+    const matches = candidates.map(({ entry, odds }) => ({ entry, confidence: odds / totalOdds }));
+    return orderBy(matches, 'confidence', 'desc');
   }
 
   return { parseQuestion, findMatches };
