@@ -1,8 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { SignInScreen } from '../features/account/SignInScreen';
 import { AssistantScreen } from '../features/assistant/AssistantScreen';
-import type { PropsWithChildren, ReactElement } from 'react';
 import { NewHomeScreen } from '../features/checklist/NewHomeScreen';
 import { TaskDetailScreen } from '../features/checklist/detail/TaskDetailScreen';
 import { TaskFormScreen } from '../features/checklist/form/TaskFormScreen';
