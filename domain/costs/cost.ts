@@ -43,6 +43,10 @@ export type CostFields = Omit<Cost, keyof MoveChildMetadata>;
 /** The estimated and paid amounts of one cost, or their sums over several. */
 export type CostAmounts = Pick<Cost, 'estimatedCents' | 'paidCents'>;
 
+export function hasAmount({ estimatedCents, paidCents }: CostAmounts): boolean {
+  return estimatedCents > 0 || paidCents > 0;
+}
+
 /**
  * Restores the invariants: `refunded` requires `refundable`, and `withheldCents` requires
  * `refunded` and is at most `paidCents`.

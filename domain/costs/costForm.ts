@@ -11,6 +11,7 @@ import {
 } from './amounts/parseAmount';
 import {
   COST_CATEGORIES,
+  hasAmount,
   normalizeRefund,
   type CostAmounts,
   type CostFields,
@@ -73,11 +74,10 @@ export function createCostFormValues(
 /** The inverse of `parseCostForm`. An amount of 0 is blank only where blank parses back to 0. */
 export function formatCostForm(cost: CostFields, separator: DecimalSeparator): CostFormValues {
   const { estimatedCents, paidCents, withheldCents } = cost;
-  const hasAmount = estimatedCents > 0 || paidCents > 0;
   return {
     ...createCostFormValues(cost.date, cost),
-    estimated: hasAmount ? formatAmountInput(estimatedCents, separator) : '',
-    paid: hasAmount && paidCents === 0 ? '' : formatAmountInput(paidCents, separator),
+    estimated: hasAmount(cost) ? formatAmountInput(estimatedCents, separator) : '',
+    paid: hasAmount(cost) && paidCents === 0 ? '' : formatAmountInput(paidCents, separator),
     refunded: cost.refunded,
     withheld: withheldCents === 0 ? '' : formatAmountInput(withheldCents, separator),
   };

@@ -3,10 +3,10 @@ import {
   addCostPayment,
   markCostPaid,
   markCostRefunded,
+  removeCostPayment,
   updateCost,
   type CostEdits,
 } from '../../repositories/costWrites';
-import type { RecordWriter } from '../../repositories/recordWriter';
 import { useServices } from '../common/useServices';
 import { useDeleteRecords, useUndoableWrite } from '../common/useUndoableWrite';
 import { useFormatAmount } from './useFormatAmount';
@@ -26,33 +26,32 @@ export function useCostActions(): CostActions {
   const runUndoableWrite = useUndoableWrite();
   const deleteCosts = useDeleteRecords('cost');
 
-  const runCostWrite = (
-    costId: string,
-    message: string,
-    writeCost: (writer: RecordWriter) => Promise<CostEdits>,
-  ): Promise<boolean> => {
-    let revertingEdits: CostEdits = {};
+  const runWriteWithHaptic: typeof runUndoableWrite = (undoableWrite) => {
     device.playHaptic('light');
-    return runUndoableWrite({
-      message,
-      apply: async (writer) => {
-        revertingEdits = await writeCost(writer);
-      },
-      revert: (writer) => updateCost(writer, costId, revertingEdits),
-    });
+    return runUndoableWrite(undoableWrite);
   };
 
   return {
-    markPaid: ({ id, title }) =>
-      runCostWrite(id, `${title} paid in full`, (writer) => markCostPaid(writer, id)),
+    markPaid: ({ id, title, paidCents }) =>
+      runWriteWithHaptic({
+        message: `${title} paid in full`,
+        apply: (writer) => markCostPaid(writer, id),
+        revert: (writer) => updateCost(writer, id, { paidCents }),
+      }),
     markRefunded: ({ id, paidCents }, withheldCents) =>
-      runCostWrite(id, `${formatAmount(paidCents - withheldCents)} came back`, (writer) =>
-        markCostRefunded(writer, id, withheldCents),
-      ),
+      runWriteWithHaptic({
+        message: `${formatAmount(paidCents - withheldCents)} came back`,
+        apply: (writer) => markCostRefunded(writer, id, withheldCents),
+        revert: (writer) => updateCost(writer, id, { refunded: false }),
+      }),
     addPayment: ({ id }, paymentCents, edits) =>
-      runCostWrite(id, `${formatAmount(paymentCents)} payment added`, async (writer) => {
-        await updateCost(writer, id, edits);
-        return addCostPayment(writer, id, paymentCents);
+      runWriteWithHaptic({
+        message: `${formatAmount(paymentCents)} payment added`,
+        apply: async (writer) => {
+          await updateCost(writer, id, edits);
+          await addCostPayment(writer, id, paymentCents);
+        },
+        revert: (writer) => removeCostPayment(writer, id, paymentCents),
       }),
     deleteCost: ({ id, title }) => deleteCosts([id], `${title} deleted`),
   };

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, spacing } from '../../../shared/theme';
 import { IconButton, MessageView, ScreenFrame, Text } from '../../../shared/ui';
 import { usePremiumGuard } from '../../premium/usePremiumGuard';
+import { AmountHeading } from '../AmountHeading';
 import { useCostActions } from '../useCostActions';
 import { useCosts } from '../useCosts';
 import { useFormatAmount } from '../useFormatAmount';
@@ -26,9 +27,13 @@ function DepositsSummary({ deposits }: { deposits: Cost[] }): ReactElement {
   const { depositsDueCents, refundedCents } = calculateBudgetProjection(deposits);
   return (
     <View style={styles.summary}>
-      <Text role="heading" variant="title" isTabular>
-        {depositsDueCents > 0 ? `${formatAmount(depositsDueCents)} to come` : 'All settled'}
-      </Text>
+      {depositsDueCents > 0 ? (
+        <AmountHeading label="Waiting on" amount={formatAmount(depositsDueCents)} />
+      ) : (
+        <Text role="heading" variant="title">
+          All settled
+        </Text>
+      )}
       <Text color="onSurfaceVariant">
         {refundedCents > 0
           ? `${formatAmount(refundedCents)} has come back to you.`

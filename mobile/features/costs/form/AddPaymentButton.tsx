@@ -2,6 +2,7 @@ import { getChangedFields, parseCostForm, validatePayment, type Cost } from '@bo
 import { useState, type ReactElement } from 'react';
 import type { CostEdits } from '../../../repositories/costWrites';
 import { Chip, Sheet } from '../../../shared/ui';
+import { usePremiumGuard } from '../../premium/usePremiumGuard';
 import { AmountForm } from '../AmountForm';
 import { formatPaidOfEstimated } from '../costAppearance';
 import { useCostActions } from '../useCostActions';
@@ -22,6 +23,7 @@ export function AddPaymentButton({ form, cost, onSaved }: AddPaymentButtonProps)
   const separator = useDecimalSeparator();
   const formatAmount = useFormatAmount();
   const { addPayment } = useCostActions();
+  const { requireEditableMove } = usePremiumGuard();
   const storedCost = useCosts().find(({ id }) => id === cost.id) ?? cost;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [edits, setEdits] = useState<CostEdits>({});
@@ -49,7 +51,7 @@ export function AddPaymentButton({ form, cost, onSaved }: AddPaymentButtonProps)
 
   return (
     <>
-      <Chip label="Add payment" icon="plus" onPress={openSheet} />
+      <Chip label="Add payment" icon="plus" onPress={() => requireEditableMove(openSheet)} />
       <Sheet title="Add a payment" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
         <AmountForm
           label="Payment"

@@ -1,4 +1,4 @@
-import type { Cost } from '@boxturtle/domain';
+import { hasAmount, type Cost } from '@boxturtle/domain';
 import { useState, type ReactElement } from 'react';
 import {
   Button,
@@ -56,7 +56,9 @@ export function CostFormScreen({ route }: ScreenProps<'CostForm'>): ReactElement
         onSubmitEditing={() => form.setFocus('estimated')}
       />
       <CostAmountFields form={form} autoFocus={hasSuggestedTitle}>
-        {cost && <AddPaymentButton form={form} cost={cost} onSaved={closeScreen} />}
+        {cost && hasAmount(cost) && (
+          <AddPaymentButton form={form} cost={cost} onSaved={closeScreen} />
+        )}
       </CostAmountFields>
       <CategoryField form={form} isInitiallyInferred={!cost && !suggestion} />
       <CostDetailFields form={form} />

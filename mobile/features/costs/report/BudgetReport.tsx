@@ -9,10 +9,11 @@ import { View } from 'react-native';
 import { createThemedStyles, GUTTER, spacing } from '../../../shared/theme';
 import { SectionLabel, Text } from '../../../shared/ui';
 import { useCurrentMove } from '../../moves/MoveSelectionProvider';
+import { AmountHeading } from '../AmountHeading';
 import { CATEGORY_TILES } from '../costAppearance';
 import { useFormatAmount } from '../useFormatAmount';
 import { BudgetBar } from './BudgetBar';
-import { formatEmptyCategories, formatReportHeadline, formatReportSummary } from './reportText';
+import { formatEmptyCategories, formatReportSummary } from './reportText';
 import { ReportTotalCard } from './ReportTotalCard';
 
 /** The view at `ref` has its own padding and background, so that it can be captured as an image. */
@@ -27,9 +28,10 @@ export function BudgetReport({ costs, ref }: { costs: Cost[]; ref: Ref<View> }):
     <View ref={ref} collapsable={false} style={styles.report}>
       <View style={styles.summary}>
         <SectionLabel>{move.name}</SectionLabel>
-        <Text role="heading" variant="title" isTabular>
-          {formatReportHeadline(projection, formatAmount)}
-        </Text>
+        <AmountHeading
+          label={projection.outstandingCents > 0 ? 'Heading for' : 'You’ve paid'}
+          amount={formatAmount(projection.projectedCents)}
+        />
         <Text color="onSurfaceVariant">{formatReportSummary(projection, formatAmount)}</Text>
       </View>
       {groups.map(({ category, totals }) => (

@@ -6,14 +6,6 @@ import {
 } from '@boxturtle/domain';
 import type { AmountFormatter } from '../useFormatAmount';
 
-export function formatReportHeadline(
-  projection: BudgetProjection,
-  formatAmount: AmountFormatter,
-): string {
-  const amount = formatAmount(projection.projectedCents);
-  return projection.outstandingCents > 0 ? `Heading for ${amount}` : `${amount} in all`;
-}
-
 export function formatReportSummary(
   projection: BudgetProjection,
   formatAmount: AmountFormatter,
