@@ -1,10 +1,5 @@
 import { object, string, type ObjectSchema } from 'yup';
-import { normalizeSearchText } from '../search';
-
-function parseBoxNumber(text: string): number | undefined {
-  const digits = /^(?:box ?)?(\d+)$/.exec(normalizeSearchText(text))?.[1];
-  return digits === undefined ? undefined : Number(digits);
-}
+import { parseBoxNumber } from '../boxes/boxNumbers';
 
 /** Returns several boxes when two devices have assigned the same number. */
 export function findBoxesByTypedNumber<NumberedBox extends { number: number }>(

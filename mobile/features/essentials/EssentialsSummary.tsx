@@ -27,18 +27,12 @@ export function EssentialsSummary({
         icon={isDue ? 'clock' : 'calendar'}
         tint={isDue ? 'orange' : 'green'}
         title={`Pack by ${formatDate(packByDate, 'weekdayMonthDay')}`}
-        message={
-          isDue
-            ? 'It’s time. Pack it and keep it with you.'
-            : 'This bag rides with you, not on the truck.'
-        }
+        message={isDue ? 'It’s time to pack this bag.' : 'Keep this bag off the truck.'}
       />
       {itemCount > 0 && (
         <ProgressCard
           title={`${packedCount} of ${itemCount} packed`}
-          subtitle={
-            isComplete ? 'You’re set for the first night.' : 'Swipe away what you won’t need.'
-          }
+          subtitle={isComplete ? 'All set for the first night.' : 'Swipe left to drop an item.'}
           percent={(packedCount * 100) / itemCount}
         />
       )}

@@ -5,6 +5,7 @@ import {
   getPreviousBoxStatus,
   type BoxDetails,
 } from '@boxturtle/domain';
+import noop from 'lodash/noop';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -12,6 +13,9 @@ import { createThemedStyles, radii, spacing } from '../../shared/theme';
 import { getAccessibilityActionProps, Icon, Span, Text, Touchable } from '../../shared/ui';
 import { BoxTile } from '../boxes/BoxTile';
 import type { BoardActions } from './useBoardActions';
+
+/** Keeps the release of a long press, which activates at 500 ms, from also counting as a press. */
+const SHORT_PRESS_PROPS = { delayLongPress: 450, onLongPress: noop };
 
 interface BoardCardProps {
   box: BoxDetails;
@@ -49,6 +53,7 @@ function BoardCardView({ box, actions }: BoardCardProps): ReactElement {
           },
           { label: 'Open box', onTrigger: () => actions.openBox(box) },
         ])}
+        {...SHORT_PRESS_PROPS}
         onPress={advanceBox}
         style={styles.card}
       >

@@ -1,4 +1,6 @@
 import type { Box } from '@boxturtle/domain';
+import { Mutex } from 'async-mutex';
+import { useState } from 'react';
 import {
   transitionBoxStatus,
   type BoxStatusChange,
@@ -6,7 +8,7 @@ import {
 } from '../../repositories/boxStatusWrites';
 import { useWrite } from '../common/useWrite';
 
-/** Each function resolves to undefined when its transaction was not committed. */
+/** Calls resolve in call order, to undefined when the transaction was not committed. */
 interface BoxStatusWrites {
   applyTransition: (
     box: Box,
@@ -18,12 +20,16 @@ interface BoxStatusWrites {
 
 export function useBoxStatusWrites(): BoxStatusWrites {
   const runWrite = useWrite();
+  // Overlapping writes share one query refresh and can resolve in reverse order.
+  const [mutex] = useState(() => new Mutex());
 
   const applyTransition: BoxStatusWrites['applyTransition'] = async (box, transition) => {
     let change: BoxStatusChange | undefined;
-    const isSaved = await runWrite(async (writer) => {
-      change = await transitionBoxStatus(writer, box, transition);
-    });
+    const isSaved = await mutex.runExclusive(() =>
+      runWrite(async (writer) => {
+        change = await transitionBoxStatus(writer, box, transition);
+      }),
+    );
     return isSaved ? change : undefined;
   };
 

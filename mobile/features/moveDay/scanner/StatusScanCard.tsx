@@ -1,4 +1,4 @@
-import { formatBoxStatus, formatCount, type BoxRoom } from '@boxturtle/domain';
+import { BOX_STATUS_LABELS, formatBoxStatus, formatCount, type BoxRoom } from '@boxturtle/domain';
 import type { ReactElement } from 'react';
 import type { ColorName } from '../../../shared/theme';
 import { Button } from '../../../shared/ui';
@@ -36,7 +36,7 @@ export function StatusScanCard({ scan, room, onFix, onUndo }: StatusScanCardProp
   const detail = isDestinationShown ? formatCount(box.items.length, 'item') : room.name;
   const message =
     outcome === 'skipped'
-      ? `It’s still marked as ${formatBoxStatus(change.status)}.`
+      ? `It’s still marked as ${BOX_STATUS_LABELS[change.status]}.`
       : `${box.fragile ? 'Fragile · ' : ''}${detail}`;
 
   return (
@@ -55,7 +55,7 @@ export function StatusScanCard({ scan, room, onFix, onUndo }: StatusScanCardProp
       {isDestinationShown && <DestinationPanel room={room} />}
       {outcome === 'skipped' && (
         <Button
-          label={`Mark as ${formatBoxStatus(targetStatus)}`}
+          label={`Mark as ${BOX_STATUS_LABELS[targetStatus]}`}
           icon="check"
           size="compact"
           onPress={() => onFix(scan)}

@@ -37,6 +37,7 @@ export function CameraLayout({
   const isFocused = useIsFocused();
   const { isGranted, openSettings } = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const hasResult = Boolean(children);
 
   return (
     <ColorSchemeContext value="dark">
@@ -45,9 +46,9 @@ export function CameraLayout({
         <ScreenHeader title={title} exitButton="close" />
         <View style={styles.preview}>
           {isGranted && isFocused && <ScannerView isTorchOn={isTorchOn} onScan={onFrame} />}
-          {isGranted && <Viewfinder hint={hint} />}
+          {isGranted && <Viewfinder hint={hasResult ? undefined : hint} />}
           {isGranted === false && <CameraDeniedView onOpenSettings={openSettings} />}
-          {children ? (
+          {(isGranted || hasResult) && (
             <ScrollView
               alwaysBounceVertical={false}
               style={styles.result}
@@ -55,7 +56,7 @@ export function CameraLayout({
             >
               {children}
             </ScrollView>
-          ) : null}
+          )}
         </View>
         {modePicker}
         <View style={styles.controls}>
@@ -84,8 +85,9 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: COLORS.dark.background,
   },
-  result: { flexGrow: 0 },
-  resultContent: { padding: spacing.sm },
+  // minHeight centers the viewfinder while there is no result.
+  result: { flexGrow: 0, minHeight: '26%' },
+  resultContent: { flexGrow: 1, justifyContent: 'flex-end', padding: spacing.sm },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
