@@ -4,7 +4,9 @@ import appConfig from '../../app.json';
 import { Mascot } from '../../shared/artwork/Mascot';
 import { spacing } from '../../shared/theme';
 import { RowGroup, ScreenLayout, Text } from '../../shared/ui';
+import { SubscriptionSection } from '../premium/SubscriptionSection';
 import { ReminderSection } from '../reminders/ReminderSection';
+import { SyncSection } from '../sync/SyncSection';
 import { AppearanceSection } from './AppearanceSection';
 import { DeleteMoveRow } from './DeleteMoveRow';
 import { MoveSection } from './MoveSection';
@@ -14,7 +16,9 @@ export function SettingsScreen(): ReactElement {
     <ScreenLayout title="Settings">
       <MoveSection />
       <ReminderSection />
+      <SyncSection />
       <AppearanceSection />
+      <SubscriptionSection />
       <RowGroup>
         <DeleteMoveRow />
       </RowGroup>
