@@ -3,6 +3,7 @@ import { SessionProvider } from '../features/account/SessionProvider';
 import { TasksProvider } from '../features/checklist/TasksProvider';
 import { TodayProvider } from '../features/common/TodayProvider';
 import { MoveSelectionProvider } from '../features/moves/MoveSelectionProvider';
+import { PhotoCleanup } from '../features/photos/PhotoCleanup';
 import { EntitlementProvider } from '../features/premium/EntitlementProvider';
 import { SyncProvider } from '../features/sync/SyncProvider';
 import { AccountStorageProvider } from './AccountStorageProvider';
@@ -11,6 +12,7 @@ export function DataProviders({ children }: PropsWithChildren): ReactElement {
   return (
     <TodayProvider>
       <AccountStorageProvider>
+        <PhotoCleanup />
         <SessionProvider>
           <SyncProvider>
             <EntitlementProvider>

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { SignInScreen } from '../features/account/SignInScreen';
 import { AssistantScreen } from '../features/assistant/AssistantScreen';
+import { BoxFormScreen } from '../features/boxes/form/BoxFormScreen';
 import { NewHomeScreen } from '../features/checklist/NewHomeScreen';
 import { TaskDetailScreen } from '../features/checklist/detail/TaskDetailScreen';
 import { TaskFormScreen } from '../features/checklist/form/TaskFormScreen';
@@ -58,6 +59,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="CostForm" component={CostFormScreen} options={FORM_OPTIONS} />
           <Stack.Screen name="Deposits" component={DepositsScreen} />
           <Stack.Screen name="BudgetReport" component={BudgetReportScreen} />
+          <Stack.Screen name="BoxForm" component={BoxFormScreen} options={FORM_OPTIONS} />
           <Stack.Screen name="MoveDay" component={MoveDayScreen} />
           <Stack.Screen
             name="MoveDayScanner"

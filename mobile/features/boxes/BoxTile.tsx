@@ -5,8 +5,10 @@ import { CARDBOARD_COLORS, COLORS } from '../../shared/theme';
 import { Text } from '../../shared/ui';
 
 interface BoxTileProps {
-  number: number;
-  roomColor: RoomColor;
+  /** Undefined leaves the tile blank. */
+  number: number | undefined;
+  /** Undefined draws uncolored tape. */
+  roomColor: RoomColor | undefined;
   /** The width in points. */
   size?: number;
 }
@@ -17,14 +19,15 @@ export const BOX_TILE_SIZE = 52;
 export function BoxTile({ number, roomColor, size = BOX_TILE_SIZE }: BoxTileProps): ReactElement {
   const digitCount = String(number).length;
   const fontSize = Math.round(size * Math.min(0.4, 1.3 / digitCount));
+  // The cardboard is light in both schemes, so the tape always takes the light palette.
+  const tapeColor = roomColor ? COLORS.light[roomColor] : CARDBOARD_COLORS.tape;
   return (
     <View
       aria-hidden
       style={[styles.tile, { width: size, height: size * 0.92, borderRadius: size * 0.2 }]}
     >
       <View style={styles.lid} />
-      {/* The cardboard is light in both schemes, so the tape always takes the light palette. */}
-      <View style={[styles.tape, { backgroundColor: COLORS.light[roomColor] }]} />
+      <View style={[styles.tape, { backgroundColor: tapeColor }]} />
       <View style={styles.side}>
         <Text
           weight="bold"
