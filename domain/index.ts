@@ -4,6 +4,8 @@ export * from './boxes';
 export * from './costs';
 export * from './dates';
 export * from './essentials';
+export * from './exports';
+export * from './labels';
 export * from './moveDay';
 export * from './moves';
 export * from './premium';

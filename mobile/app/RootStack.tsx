@@ -25,6 +25,8 @@ import { RestoreGate } from '../features/sync/RestoreGate';
 import { PrivacyScreen } from '../features/legal/PrivacyScreen';
 import { TermsScreen } from '../features/legal/TermsScreen';
 import { ShareCardScreen } from '../features/shareCard/ShareCardScreen';
+import { ExportsScreen } from '../features/exports/ExportsScreen';
+import { LabelsScreen } from '../features/labels/LabelsScreen';
 import { RoomsScreen } from '../features/rooms/RoomsScreen';
 import { MoveTypeScreen } from '../features/settings/MoveTypeScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
@@ -69,6 +71,8 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="BoxScanner" component={BoxScannerScreen} options={FORM_OPTIONS} />
           <Stack.Screen name="BoxLink" component={BoxLinkScreen} options={{ animation: 'none' }} />
           <Stack.Screen name="ShareCard" component={ShareCardScreen} />
+          <Stack.Screen name="Labels" component={LabelsScreen} />
+          <Stack.Screen name="Exports" component={ExportsScreen} />
           <Stack.Screen name="Moves" component={MovesScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="MoveType" component={MoveTypeScreen} options={FORM_OPTIONS} />

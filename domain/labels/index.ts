@@ -1,0 +1,2 @@
+export * from './itemSummary';
+export * from './labelSheets';
