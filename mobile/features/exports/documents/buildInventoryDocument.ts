@@ -44,8 +44,9 @@ function buildBoxRows(box: BoxDetails, options: InventoryOptions): ReportRow[] {
   const uris = compact(box.photos.map((photo) => options.thumbnailUris.get(photo.id)));
   const sideWidth = NUMBER_COLUMN_WIDTH + uris.length * (thumbnailSize + thumbnailGap);
   const textWidth = getContentDimensions(options.paperSize).width - sideWidth - 2 * columnGap;
+  const numberLine = html`<p class="box-number">${box.number}</p>`;
   const leadingLines = compact([
-    html`<p class="box-number">${box.number}</p>`,
+    numberLine,
     box.fragile && html`<p class="tag fragile">Fragile</p>`,
     options.includeStatus && html`<p class="secondary">${BOX_STATUS_LABELS[box.status]}</p>`,
   ]);
@@ -56,6 +57,7 @@ function buildBoxRows(box: BoxDetails, options: InventoryOptions): ReportRow[] {
   return buildEntryRows({
     leading: html`${leadingLines}`,
     leadingWidth: NUMBER_COLUMN_WIDTH,
+    continuationLeading: html`<div class="secondary">${numberLine}</div>`,
     lines: [...itemLines, ...renderLines(box.notes, textWidth, 'secondary')],
     trailing: html`<div class="thumbnails">
       ${uris.map((uri) => html`<img alt="Box ${box.number}" src="${uri}" />`)}

@@ -44,6 +44,8 @@ interface Report {
 interface ReportEntry {
   leading: Html;
   leadingWidth: number;
+  /** Replaces `leading` in each row after the first. */
+  continuationLeading?: Html;
   /** At least one. */
   lines: Html[];
   trailing: Html;
@@ -53,8 +55,8 @@ interface ReportEntry {
 
 const TITLE_AREA_HEIGHT = 40;
 const TITLE_FONT_SIZE = 30;
-/** The tallest row still fits below the title of the first page. */
-const MAX_ROW_LINE_COUNT = 32;
+/** Two rows of this many lines fill a page. */
+const MAX_ROW_LINE_COUNT = 22;
 
 export function renderLines(text: string, width: number, className = ''): Html[] {
   return wrapText(text, width, REPORT_METRICS.fontSize).map(
@@ -62,15 +64,16 @@ export function renderLines(text: string, width: number, className = ''): Html[]
   );
 }
 
-/** Returns several rows when `entry.lines` could exceed a page; only the first has side columns. */
+/** Returns several rows when `entry.lines` could exceed a page. */
 export function buildEntryRows(entry: ReportEntry): ReportRow[] {
   const { lineHeight, rowPadding } = REPORT_METRICS;
   return chunk(entry.lines, MAX_ROW_LINE_COUNT).map((lines, index) => {
     const isFirst = index === 0;
     const height =
       Math.max(lines.length * lineHeight, isFirst ? entry.minHeight : 0) + 2 * rowPadding;
+    const leading = isFirst ? entry.leading : (entry.continuationLeading ?? false);
     const content = html`<div class="row" style="height: ${height}pt">
-      <div style="width: ${entry.leadingWidth}pt">${isFirst && entry.leading}</div>
+      <div style="width: ${entry.leadingWidth}pt">${leading}</div>
       <div class="content">${lines}</div>
       ${isFirst && entry.trailing}
     </div>`;

@@ -70,7 +70,11 @@ export function drawDoorSign({ room, boxes }: RoomInventory, paperSize: PaperSiz
         maxFontSize: 26,
         fill: PRINT_COLORS.secondaryText,
       }),
-      ...drawCenteredText(numberList, { y: listTop, height: NUMBER_LIST_HEIGHT, maxFontSize: 48 }),
+      ...drawCenteredText(`No. ${numberList}`, {
+        y: listTop,
+        height: NUMBER_LIST_HEIGHT,
+        maxFontSize: 48,
+      }),
     );
   }
   return { width, height, description: `Door sign for ${room.name}`, shapes };
