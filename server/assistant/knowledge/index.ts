@@ -1,3 +1,4 @@
+import type { MoveType } from '@boxturtle/domain';
 import addressChanges from './entries/addressChanges.json';
 import appAccount from './entries/appAccount.json';
 import appBoxes from './entries/appBoxes.json';
@@ -67,52 +68,58 @@ import vehicles from './entries/vehicles.json';
 import weatherAndAccess from './entries/weatherAndAccess.json';
 import type { KnowledgeEntry } from './knowledgeEntry';
 
+function assignTypicalMoveType(
+  typicalMoveType: MoveType,
+  subjects: KnowledgeEntry[][],
+): KnowledgeEntry[] {
+  return subjects.flat().map((entry) => ({ ...entry, typicalMoveType }));
+}
+
 export const KNOWLEDGE_ENTRIES: readonly KnowledgeEntry[] = [
+  ...assignTypicalMoveType('apartment', [cleaning, deposits, housingChanges, leaseEnd, leaseStart]),
+  ...assignTypicalMoveType('house', [
+    appliances,
+    closing,
+    garageAndYard,
+    homeOwnership,
+    homeSelling,
+    newHome,
+  ]),
+  ...assignTypicalMoveType('longDistance', [
+    health,
+    longDistance,
+    moverClaims,
+    moverContracts,
+    moverDisputes,
+    moverPricing,
+    overseas,
+    vehicles,
+  ]),
+  ...assignTypicalMoveType('downsizing', [decluttering, disposal, downsizing, seniors]),
   ...addressChanges,
   ...appAccount,
   ...appBoxes,
   ...appPlanning,
-  ...appliances,
   ...children,
   ...choosingMovers,
-  ...cleaning,
-  ...closing,
   ...collegeLife,
   ...collegePacking,
   ...collegePlanning,
   ...costs,
-  ...decluttering,
-  ...deposits,
-  ...disposal,
   ...dormLiving,
-  ...downsizing,
   ...electronics,
   ...finances,
   ...furniture,
-  ...garageAndYard,
-  ...health,
   ...homeCondition,
-  ...homeOwnership,
-  ...homeSelling,
   ...homeServices,
-  ...housingChanges,
-  ...leaseEnd,
-  ...leaseStart,
-  ...longDistance,
   ...mail,
   ...militaryBenefits,
   ...militaryFamily,
   ...militaryHousing,
   ...militaryPackOut,
   ...militaryShipment,
-  ...moverClaims,
-  ...moverContracts,
-  ...moverDisputes,
-  ...moverPricing,
   ...moverServices,
   ...movingDay,
-  ...newHome,
-  ...overseas,
   ...packingBelongings,
   ...packingDecor,
   ...packingFood,
@@ -124,7 +131,6 @@ export const KNOWLEDGE_ENTRIES: readonly KnowledgeEntry[] = [
   ...pets,
   ...plan,
   ...rentalTrucks,
-  ...seniors,
   ...settlingIn,
   ...smallMoves,
   ...smallPetsAndPlants,
@@ -133,6 +139,5 @@ export const KNOWLEDGE_ENTRIES: readonly KnowledgeEntry[] = [
   ...transport,
   ...truckTrips,
   ...utilities,
-  ...vehicles,
   ...weatherAndAccess,
 ];

@@ -8,6 +8,8 @@ export interface KnowledgeEntry {
   answer: string;
   /** The entry ranks higher for these move types and lower for the others. */
   moveTypes?: string[];
+  /** Set per subject. The entry ranks slightly higher for this move type, and no lower for others. */
+  typicalMoveType?: string;
   /** Task templates whose due date answers a "when" question, in order of preference. */
   taskKeys?: string[];
 }

@@ -7,10 +7,11 @@ import MiniSearch from 'minisearch';
 import type { SearchableEntry } from '../knowledge/searchableEntries';
 import { extractTerms, splitWords, SYNONYM_WORDS } from './extractTerms';
 import { findMentionedMoveType } from './findMentionedMoveType';
-import { scoreMatch, type ParsedQuestion } from './matchFeatures';
+import { scoreMatch } from './scoreMatch';
 import { createSearchDocument, extractNgrams } from './searchDocument';
 import { createSpellingCorrector } from './spellingCorrector';
 import { createTermWeights } from './termWeights';
+import type { ParsedQuestion } from './textFeatures';
 
 const CANDIDATE_COUNT = 50;
 /** The odds of the outcome that no entry answers the question. */
