@@ -64,6 +64,6 @@ export function searchCurrencyCodes(query: string, preferredCodes: string[]): st
   return sortBy(
     matches.map(({ code }) => code),
     (code) => code.toLowerCase() !== normalizedQuery,
-    (code) => !suggestedCodes.includes(code),
+    (code) => (suggestedCodes.includes(code) ? suggestedCodes.indexOf(code) : Infinity),
   );
 }
