@@ -32,7 +32,7 @@ export function EssentialsSummary({
       {itemCount > 0 && (
         <ProgressCard
           title={`${packedCount} of ${itemCount} packed`}
-          subtitle={isComplete ? 'All set for the first night.' : 'Swipe left to drop an item.'}
+          subtitle={isComplete ? 'All set for the first night.' : 'Swipe left to delete an item.'}
           percent={(packedCount * 100) / itemCount}
         />
       )}

@@ -18,14 +18,15 @@ export function ScanCard({
   title,
   titleColor,
   message,
-  announcement = `${title}. ${message}`,
+  announcement,
   leading,
   trailing,
   children,
 }: ScanCardProps): ReactElement {
+  const announcedText = announcement ?? `${title}. ${message}`;
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+    AccessibilityInfo.announceForAccessibility(announcedText);
+  }, [announcedText]);
 
   return (
     <Card style={styles.card}>

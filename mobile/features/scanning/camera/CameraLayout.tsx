@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.dark.background,
   },
   // minHeight centers the viewfinder while there is no result.
-  result: { flexGrow: 0, minHeight: '26%' },
+  result: { flexGrow: 0, minHeight: '30%' },
   resultContent: { flexGrow: 1, justifyContent: 'flex-end', padding: spacing.sm },
   controls: {
     flexDirection: 'row',
