@@ -50,8 +50,14 @@ export function Board({ boxes }: { boxes: BoxDetails[] }): ReactElement {
         style={styles.board}
         contentContainerStyle={styles.columns}
       >
-        {columns.map((column) => (
-          <BoardColumn key={column.status} {...column} width={columnWidth} actions={actions} />
+        {columns.map((column, index) => (
+          <BoardColumn
+            key={column.status}
+            {...column}
+            width={columnWidth}
+            isOnScreen={Math.abs(index - visibleIndex) <= 1}
+            actions={actions}
+          />
         ))}
       </ScrollView>
       <UnloadingSummary boxes={boxes} />

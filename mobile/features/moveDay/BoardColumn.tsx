@@ -1,6 +1,7 @@
 import { BOX_STATUS_LABELS, type BoxDetails, type BoxStatus } from '@boxturtle/domain';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import isEqual from 'lodash/isEqual';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii, spacing } from '../../shared/theme';
 import { Icon, Text, type IconName } from '../../shared/ui';
@@ -22,35 +23,49 @@ interface BoardColumnProps {
   status: BoxStatus;
   boxes: BoxDetails[];
   width: number;
+  /** When false on mount, the list renders after the first paint. */
+  isOnScreen: boolean;
   actions: BoardActions;
 }
 
-export function BoardColumn({ status, boxes, width, actions }: BoardColumnProps): ReactElement {
+function BoardColumnView({
+  status,
+  boxes,
+  width,
+  isOnScreen,
+  actions,
+}: BoardColumnProps): ReactElement {
   const styles = useStyles();
+  const isListRendered = useDeferredValue(true, isOnScreen);
   const { icon, message } = EMPTY_CONTENT[status];
   return (
     <View style={[styles.column, { width }]}>
       <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.4} style={styles.title}>
         {BOX_STATUS_LABELS[status]}
       </Text>
-      <FlashList
-        data={boxes}
-        renderItem={({ item }) => <BoardCard box={item} actions={actions} />}
-        keyExtractor={(box) => box.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-        ListEmptyComponent={
-          <View style={styles.emptyContent}>
-            <Icon name={icon} size={28} color="onSurfaceVariant" />
-            <Text variant="detail" color="onSurfaceVariant" align="center">
-              {message}
-            </Text>
-          </View>
-        }
-      />
+      {isListRendered && (
+        <FlashList
+          data={boxes}
+          renderItem={({ item }) => <BoardCard box={item} actions={actions} />}
+          keyExtractor={(box) => box.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+          ListEmptyComponent={
+            <View style={styles.emptyContent}>
+              <Icon name={icon} size={28} color="onSurfaceVariant" />
+              <Text variant="detail" color="onSurfaceVariant" align="center">
+                {message}
+              </Text>
+            </View>
+          }
+        />
+      )}
     </View>
   );
 }
+
+/** Compares `boxes` by value, so that a status change renders only its two columns. */
+export const BoardColumn = memo(BoardColumnView, isEqual);
 
 const useStyles = createThemedStyles((colors) => ({
   column: { borderRadius: radii.panel, overflow: 'hidden', backgroundColor: colors.surfaceVariant },
