@@ -10,7 +10,6 @@ import {
   SwitchRow,
   useDiscardGuard,
   useShowToast,
-  type Toast,
 } from '../../../shared/ui';
 import { useStackNavigation } from '../../common/routes';
 import { PhotoField } from '../../photos/PhotoField';
@@ -18,9 +17,11 @@ import { useIsPremium } from '../../premium/EntitlementProvider';
 import { useOpenPaywall } from '../../premium/useOpenPaywall';
 import { useBoxActions } from '../useBoxActions';
 import { BoxFormFooter } from './BoxFormFooter';
+import { describeSavedBox } from './describeSavedBox';
 import { ItemsField } from './ItemsField';
 import { NumberField } from './NumberField';
 import { RoomField } from './RoomField';
+import { SavedBoxNotice } from './SavedBoxNotice';
 import { StatusStepper } from './StatusStepper';
 import { useBoxForm, type BoxFormOptions, type SavedBox } from './useBoxForm';
 import { useRoomOptions } from './useRoomOptions';
@@ -32,12 +33,6 @@ interface BoxFormProps extends BoxFormOptions {
 }
 
 const DOUBLE_TAP_INTERVAL_MS = 600;
-
-function createSavedToast({ number, items }: SavedBox): Toast {
-  return items.length === 0
-    ? { message: `Box ${number} saved with no items listed`, icon: 'alert-circle' }
-    : { message: `Box ${number} saved`, icon: 'check' };
-}
 
 export function BoxForm({ previousBox, onAddNext, ...options }: BoxFormProps): ReactElement {
   const { box } = options;
@@ -51,22 +46,20 @@ export function BoxForm({ previousBox, onAddNext, ...options }: BoxFormProps): R
   const { discardSheet, closeScreen } = useDiscardGuard(hasUnsavedChanges);
   const isStored = box !== undefined && !hasUnsavedChanges;
 
-  const saveAndClose = (): Promise<void> =>
-    submitForm((savedBox) => {
-      showToast(createSavedToast(savedBox));
-      closeScreen();
-    });
+  const confirmAndClose = (savedBox: SavedBox): void => {
+    showToast(describeSavedBox(savedBox));
+    closeScreen();
+  };
 
   const saveAndAddNext = async (): Promise<void> => {
     // The second tap of a double tap reaches the next form, where it would save an empty box.
     const isRepeatedTap = previousBox && Date.now() - previousBox.savedAt < DOUBLE_TAP_INTERVAL_MS;
     if (isRepeatedTap && !hasUnsavedChanges) return;
     await submitForm((savedBox) => {
-      showToast(createSavedToast(savedBox));
       if (isPremium || !isFreeLimitReached('boxes', otherNumbers.length + 1)) {
         return onAddNext(savedBox);
       }
-      closeScreen();
+      confirmAndClose(savedBox);
       openPaywall('boxes');
     });
   };
@@ -89,7 +82,13 @@ export function BoxForm({ previousBox, onAddNext, ...options }: BoxFormProps): R
       exitButton="close"
       actions={box && <IconButton icon="trash-2" label="Delete box" onPress={deleteAndClose} />}
       footer={
-        <BoxFormFooter onSave={saveAndClose} onSaveAndAddNext={box ? undefined : saveAndAddNext} />
+        <>
+          {previousBox && <SavedBoxNotice box={previousBox} />}
+          <BoxFormFooter
+            onSave={() => submitForm(confirmAndClose)}
+            onSaveAndAddNext={box ? undefined : saveAndAddNext}
+          />
+        </>
       }
     >
       <NumberField

@@ -1,7 +1,7 @@
 import { appendItems, hasLineBreak, type BoxFormValues } from '@boxturtle/domain';
 import { useRef, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { spacing } from '../../../shared/theme';
 import { ChipGroup, IconButton, Section, Text, TextField } from '../../../shared/ui';
 import { ItemChip } from './ItemChip';
@@ -20,6 +20,7 @@ export function ItemsField({ control, autoFocus }: ItemsFieldProps): ReactElemen
   } = useController({ control, name: 'itemText' }).field;
   const inputRef = useRef<TextInput | null>(null);
   const { error } = appendItems(items, itemText);
+  const hasItemText = itemText.trim() !== '';
 
   const addItems = (text: string): void => {
     const result = appendItems(items, text);
@@ -64,20 +65,18 @@ export function ItemsField({ control, autoFocus }: ItemsFieldProps): ReactElemen
             icon="plus"
             label="Add item"
             variant="plain"
-            disabled={itemText.trim() === ''}
+            disabled={!hasItemText}
             onPress={() => addItems(itemText)}
             style={styles.addButton}
           />
         }
       />
       {items.length === 0 ? (
-        <View style={styles.warning}>
-          {itemText.trim() === '' && (
-            <Text variant="caption" color="warning">
-              No items listed yet, so search won’t find what’s in this box.
-            </Text>
-          )}
-        </View>
+        <Text variant="caption" color={hasItemText ? 'onSurfaceVariant' : 'warning'}>
+          {hasItemText
+            ? 'Press Return to add it and keep typing.'
+            : 'No items yet. List them so search can find them.'}
+        </Text>
       ) : (
         <ChipGroup>
           {items.map((item, index) => (
@@ -97,5 +96,4 @@ export function ItemsField({ control, autoFocus }: ItemsFieldProps): ReactElemen
 const styles = StyleSheet.create({
   input: { minHeight: 48, paddingTop: 14, paddingBottom: 14 },
   addButton: { marginRight: -spacing.md },
-  warning: { minHeight: 17 },
 });

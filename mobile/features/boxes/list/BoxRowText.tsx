@@ -20,20 +20,22 @@ const STATUS_TINTS: Record<BoxStatus, Tint> = {
   unpacked: 'gray',
 };
 
-/** The status tag wraps below the text when the text would be narrower than this. */
-const MIN_TEXT_WIDTH = 84;
+/** Below this window width, divided by the font scale, the status tag follows the title. */
+const STATUS_COLUMN_BREAKPOINT = 360;
 
 export function BoxRowText({ box, content, status }: BoxRowTextProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const hasStatusColumn = width / fontScale >= STATUS_COLUMN_BREAKPOINT;
+  const statusTag = status && <Tag label={BOX_STATUS_LABELS[status]} tint={STATUS_TINTS[status]} />;
   return (
-    <View style={styles.container}>
-      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+    <>
+      <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text variant="rowTitle" style={styles.title}>
             {content.title.map(({ text, isMatch }, index) =>
               isMatch ? (
-                <Span key={index} color="accent" style={styles.highlight}>
+                <Span key={index} testID={`match-${text}`} color="accent" style={styles.highlight}>
                   {text}
                 </Span>
               ) : (
@@ -42,6 +44,7 @@ export function BoxRowText({ box, content, status }: BoxRowTextProps): ReactElem
             )}
           </Text>
           {box.fragile && <Tag label="Fragile" tint="orange" />}
+          {!hasStatusColumn && statusTag}
         </View>
         <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
           {content.subtitle}
@@ -52,19 +55,19 @@ export function BoxRowText({ box, content, status }: BoxRowTextProps): ReactElem
           </Text>
         )}
       </View>
-      {status && <Tag label={BOX_STATUS_LABELS[status]} tint={STATUS_TINTS[status]} />}
-    </View>
+      {hasStatusColumn && statusTag}
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  texts: { flex: 1, gap: 2 },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.xs,
+    rowGap: 2,
   },
   // A ligature would extend the highlight to the next letter.
   title: { maxWidth: '100%', fontVariant: ['no-common-ligatures'] },
