@@ -23,7 +23,7 @@ export function PartialRefundSheet({ cost, onClose }: PartialRefundSheetProps): 
   const getHint = (withheldCents: number | undefined): string =>
     withheldCents === undefined
       ? `You paid ${formatAmount(cost.paidCents)}`
-      : `That leaves ${formatAmount(cost.paidCents - withheldCents)} back to you`;
+      : `So ${formatAmount(cost.paidCents - withheldCents)} came back to you`;
 
   return (
     <Sheet title="How much did they keep?" isOpen onClose={onClose}>

@@ -17,7 +17,7 @@ interface CostAmountFieldsProps extends PropsWithChildren {
   autoFocus: boolean;
 }
 
-/** The metrics of `AmountField`, from which the fields stack before an amount would be clipped. */
+/** Estimates the width that an `AmountField` needs, so that the two stack instead of clipping. */
 const CHARACTER_WIDTH = 12;
 const FIELD_PADDING = 34;
 const MIN_CHARACTER_COUNT = 5;
