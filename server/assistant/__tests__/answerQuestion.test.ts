@@ -6,6 +6,9 @@ it.each([
   ['apartment', 'can i leave my clothes in the dresser', 'dresser-drawers'],
   ['apartment', 'what do i need to keep out for the first nite', 'first-night'],
   ['apartment', 'how do i get my wife on this app', 'app-sync'],
+  ['apartment', 'how do i change my address', 'mail-forward'],
+  ['apartment', 'how much to tip', 'tip-amount'],
+  ['apartment', 'how to move a table', 'tables'],
   ['house', 'is it dumb to book movers the same day as closing', 'closing-same-day'],
   ['house', 'do i really need all new locks after buying', 'locks'],
   ['house', 'when can i let the cat outside after we move', 'cat-outside'],
@@ -61,10 +64,11 @@ it('prefers the move type that the question names to request.type', () => {
   );
 });
 
-it('answers both readings of an ambiguous question', () => {
-  const answer = getAnswer('security deposit');
+it('gives both answers when two entries are likely', () => {
+  const answer = getAnswer('how many boxes for a 2 bedroom and what size truck');
 
-  expect(answer).toContain('In case you meant "');
+  expect(answer).toContain('45 to 60 boxes');
+  expect(answer).toContain('a 20 to 22 foot truck');
 });
 
 it.each([

@@ -44,5 +44,7 @@ export function composeAnswer(
   if (generatedAnswer) return generatedAnswer;
   if (!entry.taskKeys || !questionTerms.includes(TIMING_TERM)) return entry.answer;
   const dueDateSentence = describeDueDate(createMoveContext(request), entry.taskKeys);
-  return dueDateSentence ? `${dueDateSentence}\n\n${entry.answer}` : entry.answer;
+  if (!dueDateSentence) return entry.answer;
+  // A template's answer starts with its title, which `dueDateSentence` already quotes.
+  return `${dueDateSentence}\n\n${entry.answer.replace(`${entry.questions[0]}. `, '')}`;
 }

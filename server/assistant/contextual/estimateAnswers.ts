@@ -1,4 +1,4 @@
-import { formatCount } from './formatCount';
+import { formatCount } from '@boxturtle/domain';
 import type { Quantities } from './parseQuantities';
 
 interface HomeEstimate {

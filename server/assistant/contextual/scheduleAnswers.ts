@@ -1,7 +1,12 @@
-import { addDays, countDaysBetween, formatDate, type CalendarDate } from '@boxturtle/domain';
+import {
+  addDays,
+  countDaysBetween,
+  formatCount,
+  formatDate,
+  type CalendarDate,
+} from '@boxturtle/domain';
 import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
-import { formatCount } from './formatCount';
 import type { MoveContext, ScheduledTask } from './moveContext';
 
 const MAX_LISTED_TASK_COUNT = 5;

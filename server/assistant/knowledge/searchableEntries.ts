@@ -1,5 +1,4 @@
-import { TASK_TEMPLATES, type TaskTemplate } from '@boxturtle/domain';
-import lowerCase from 'lodash/lowerCase';
+import { ROOM_TYPE_LABELS, TASK_TEMPLATES, type TaskTemplate } from '@boxturtle/domain';
 import { KNOWLEDGE_ENTRIES } from './index';
 import type { KnowledgeEntry } from './knowledgeEntry';
 import generalSubjects from './offTopic/generalSubjects.json';
@@ -13,8 +12,17 @@ export interface SearchableEntry extends KnowledgeEntry {
 /** A knowledge entry answers the timing question of these templates. */
 const LINKED_TASK_KEYS = new Set(KNOWLEDGE_ENTRIES.flatMap(({ taskKeys = [] }) => taskKeys));
 
+/** A request has no room names, so a room's task is named after the room type. */
+const ROOM_NAMES = {
+  ...ROOM_TYPE_LABELS,
+  laundry: 'Laundry room',
+  storage: 'Storage areas',
+  outdoor: 'Outdoor things',
+  other: 'Other rooms',
+};
+
 export function getTemplateTitle({ title, roomType }: TaskTemplate): string {
-  return title.replace('{room}', lowerCase(roomType));
+  return roomType ? title.replace('{room}', ROOM_NAMES[roomType].toLowerCase()) : title;
 }
 
 function convertTemplate(template: TaskTemplate): SearchableEntry {

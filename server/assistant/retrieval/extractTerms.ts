@@ -58,7 +58,10 @@ function isContentWord(word: string): boolean {
   return word.length > 1 && !STOP_WORDS.has(word) && stemWord(word) !== NUMBER_STEM;
 }
 
-/** Returns the distinct index terms of `words`: stemmed, canonical and without stop words. */
+/**
+ * Returns the distinct index terms of `words`: stemmed, canonical and without stop words. Text that
+ * has only stop words, such as "what should I do", keeps them.
+ */
 export function extractTerms(words: string[]): string[] {
   const stems = words.map(stemWord);
   const terms: string[] = [];
@@ -73,5 +76,5 @@ export function extractTerms(words: string[]): string[] {
       terms.push(stemWord(word));
     }
   }
-  return [...new Set(terms)];
+  return [...new Set(terms.length > 0 ? terms : stems)];
 }

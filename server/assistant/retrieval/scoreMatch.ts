@@ -12,6 +12,7 @@ import {
   measureQuestionCoverage,
   measureTitleSimilarity,
   measureUnknownWeight,
+  measureVerbatimSimilarity,
   type MatchInput,
 } from './textFeatures';
 
@@ -49,6 +50,10 @@ function isOffTopic({ document }: MatchInput): boolean {
   return document.entry.source === 'offTopic';
 }
 
+function isUncontestedOffTopic(input: MatchInput): boolean {
+  return isOffTopic(input) && !input.hasCompleteKnowledgeMatch;
+}
+
 /** The weight of the terms that match an off-topic subject and no knowledge question. */
 function measureOffTopicWeight(input: MatchInput): number {
   if (!isOffTopic(input)) return 0;
@@ -56,25 +61,26 @@ function measureOffTopicWeight(input: MatchInput): number {
   return sumBy(reject(getMatchedTerms(input), isDomainTerm), getTermWeight);
 }
 
-const INTERCEPT = -5.3;
+const INTERCEPT = -5.5;
 
 const MATCH_FEATURES: MatchFeature[] = [
-  { measure: measureMatchedWeight, coefficient: 2.3 },
+  { measure: measureMatchedWeight, coefficient: 2.4 },
   { measure: measureMatchedTermCount, coefficient: 1.5 },
   { measure: measureAnswerWeight, coefficient: 0.7 },
-  { measure: measureQuestionCoverage, coefficient: 3.8 },
+  { measure: measureQuestionCoverage, coefficient: 3.6 },
   { measure: measureUnknownWeight, coefficient: -1.4 },
   { measure: measureAbsentSubjectWeight, coefficient: -1.7 },
-  { measure: measurePhrasingCoverage, coefficient: 2.8 },
-  { measure: measureTitleSimilarity, coefficient: 1.5 },
-  { measure: measureCentroidSimilarity, coefficient: 1.2 },
-  { measure: measureNgramWeight, coefficient: 1 },
+  { measure: measurePhrasingCoverage, coefficient: 3 },
+  { measure: measureTitleSimilarity, coefficient: 1.4 },
+  { measure: measureCentroidSimilarity, coefficient: 2 },
+  { measure: measureNgramWeight, coefficient: 0.9 },
+  { measure: measureVerbatimSimilarity, coefficient: 6 },
   { measure: measureQuestionLength, coefficient: -1.4 },
-  { measure: measureMoveTypeCoverage, coefficient: 7.1 },
-  { measure: isTypicalOfMoveType, coefficient: 1.4 },
-  { measure: isForOtherMoveTypes, coefficient: -4.6 },
-  { measure: isTemplate, coefficient: -2.4 },
-  { measure: isOffTopic, coefficient: 3.1 },
+  { measure: measureMoveTypeCoverage, coefficient: 7.8 },
+  { measure: isTypicalOfMoveType, coefficient: 1.5 },
+  { measure: isForOtherMoveTypes, coefficient: -4.7 },
+  { measure: isTemplate, coefficient: -2.6 },
+  { measure: isUncontestedOffTopic, coefficient: 3.4 },
   { measure: measureOffTopicWeight, coefficient: 1.9 },
 ];
 

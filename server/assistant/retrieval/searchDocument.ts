@@ -17,6 +17,8 @@ export interface SearchDocument {
   answerTerms: Set<string>;
   /** How central each term is to the entry, from 0 to 1. */
   termStrengths: Map<string, number>;
+  /** The n-grams of each of `entry.questions`. */
+  phrasingNgrams: Set<string>[];
   ngrams: Set<string>;
 }
 
@@ -34,6 +36,7 @@ export function extractNgrams(words: string[]): string[] {
 export function createSearchDocument(entry: SearchableEntry): SearchDocument {
   const phrasingWords = entry.questions.map(splitWords);
   const phrasings = phrasingWords.map(extractTerms);
+  const phrasingNgrams = phrasingWords.map(extractNgrams);
   const phrasingCounts = new Map(Object.entries(countBy(phrasings.flat())));
   const keywordTerms = new Set(extractTextTerms(entry.keywords ?? ''));
   const answerTerms = new Set(extractTextTerms(entry.answer));
@@ -54,6 +57,7 @@ export function createSearchDocument(entry: SearchableEntry): SearchDocument {
     keywordTerms,
     answerTerms,
     termStrengths: new Map(allTerms.map((term) => [term, getStrength(term)])),
-    ngrams: new Set(phrasingWords.flatMap(extractNgrams)),
+    phrasingNgrams: phrasingNgrams.map((ngrams) => new Set(ngrams)),
+    ngrams: new Set(phrasingNgrams.flat()),
   };
 }

@@ -1,6 +1,5 @@
 import type { MoveType } from '@boxturtle/domain';
 import countBy from 'lodash/countBy';
-import difference from 'lodash/difference';
 import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 import MiniSearch from 'minisearch';
@@ -8,7 +7,7 @@ import type { SearchableEntry } from '../knowledge/searchableEntries';
 import { extractTerms, splitWords, SYNONYM_WORDS } from './extractTerms';
 import { findMentionedMoveType } from './findMentionedMoveType';
 import { scoreMatch } from './scoreMatch';
-import { createSearchDocument, extractNgrams } from './searchDocument';
+import { createSearchDocument, extractNgrams, type SearchDocument } from './searchDocument';
 import { createSpellingCorrector } from './spellingCorrector';
 import { createTermWeights } from './termWeights';
 import type { ParsedQuestion } from './textFeatures';
@@ -36,6 +35,13 @@ function countDomainWords(entries: readonly SearchableEntry[]): Map<string, numb
   return new Map(Object.entries(countBy([...entryWords, ...SYNONYM_WORDS])));
 }
 
+function isCompleteKnowledgeMatch(document: SearchDocument, terms: string[]): boolean {
+  return (
+    document.entry.source === 'knowledge' &&
+    terms.every((term) => document.phrasingCounts.has(term) || document.keywordTerms.has(term))
+  );
+}
+
 export function createSearchIndex(entries: readonly SearchableEntry[]): SearchIndex {
   const documents = entries.map(createSearchDocument);
   const weights = createTermWeights(documents);
@@ -52,19 +58,24 @@ export function createSearchIndex(entries: readonly SearchableEntry[]): SearchIn
   function parseQuestion(text: string): ParsedQuestion {
     const words = correctSpelling(splitWords(text));
     const terms = extractTerms(words);
-    return { words, terms, ngrams: difference(extractNgrams(words), terms) };
+    return { words, terms, ngrams: extractNgrams(words) };
   }
 
   function findMatches(question: ParsedQuestion, requestMoveType: MoveType): EntryMatch[] {
     const moveType = findMentionedMoveType(question.terms) ?? requestMoveType;
-    const candidates = miniSearch
+    const candidateDocuments = miniSearch
       .search(question.terms.join(' '), { boostTerm: weights.getTermWeight })
       .slice(0, CANDIDATE_COUNT)
-      .flatMap(({ id }) => documents[id] ?? [])
-      .map((document) => ({
-        entry: document.entry,
-        odds: Math.exp(scoreMatch({ question, moveType, document, weights })),
-      }));
+      .flatMap(({ id }) => documents[id] ?? []);
+    const hasCompleteKnowledgeMatch = candidateDocuments.some((document) =>
+      isCompleteKnowledgeMatch(document, question.terms),
+    );
+    const candidates = candidateDocuments.map((document) => ({
+      entry: document.entry,
+      odds: Math.exp(
+        scoreMatch({ question, moveType, document, weights, hasCompleteKnowledgeMatch }),
+      ),
+    }));
     const totalOdds = NO_MATCH_ODDS + sumBy(candidates, 'odds');
     const matches = candidates.map(({ entry, odds }) => ({ entry, confidence: odds / totalOdds }));
     return orderBy(matches, 'confidence', 'desc');

@@ -6,6 +6,7 @@ import type { TermWeights } from './termWeights';
 
 /** Keeps a phrasing of one low-weight term from counting as fully covered. */
 const PHRASING_WEIGHT_OFFSET = 0.2;
+const VERBATIM_EXPONENT = 6;
 
 export interface ParsedQuestion {
   /** Normalized and spell-corrected, including stop words and numbers. */
@@ -19,6 +20,8 @@ export interface MatchInput {
   moveType: MoveType;
   document: SearchDocument;
   weights: TermWeights;
+  /** True when the questions and keywords of one knowledge entry have every question term. */
+  hasCompleteKnowledgeMatch: boolean;
 }
 
 export function getMatchedTerms({ question, document }: MatchInput): string[] {
@@ -94,7 +97,19 @@ export function measureCentroidSimilarity({ question, document, weights }: Match
   return dotProduct / (Math.hypot(...centroid) * Math.hypot(...question.terms.map(getTermWeight)));
 }
 
+/** Leaves out the question's terms, which the other features measure. */
 export function measureNgramWeight({ question, document, weights }: MatchInput): number {
-  const sharedNgrams = question.ngrams.filter((ngram) => document.ngrams.has(ngram));
+  const sharedNgrams = question.ngrams.filter(
+    (ngram) => document.ngrams.has(ngram) && !question.terms.includes(ngram),
+  );
   return sumBy(sharedNgrams, weights.getNgramWeight);
+}
+
+/** Near 1 only when the question repeats a phrasing almost word for word. */
+export function measureVerbatimSimilarity({ question, document }: MatchInput): number {
+  const diceCoefficients = document.phrasingNgrams.map((ngrams) => {
+    const sharedCount = question.ngrams.filter((ngram) => ngrams.has(ngram)).length;
+    return (2 * sharedCount) / (ngrams.size + question.ngrams.length);
+  });
+  return Math.max(...diceCoefficients) ** VERBATIM_EXPONENT;
 }

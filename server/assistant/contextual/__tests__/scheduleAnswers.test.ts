@@ -14,6 +14,13 @@ it('lists only the open tasks of the next seven days', () => {
   );
 });
 
+it.each(['what should i do', 'what should i be doing rn'])(
+  'lists the open tasks for "%s", which has only stop words',
+  (question) => {
+    expect(getAnswer(question, { openTaskKeys })).toContain('1. Book your movers');
+  },
+);
+
 it('adds overdue tasks to the weekly list', () => {
   const answer = getAnswer('what should i do this week', {
     clientDate: '2027-02-15',
