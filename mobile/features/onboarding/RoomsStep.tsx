@@ -1,9 +1,9 @@
 import type { MoveOptions, RoomValues } from '@boxturtle/domain';
 import without from 'lodash/without';
 import { useState, type ReactElement } from 'react';
-import { ListRow, RowGroup, Sheet } from '../../shared/ui';
+import { ListRow, RowGroup, Section } from '../../shared/ui';
 import { CurrencyRow } from '../moves/fields/CurrencyRow';
-import { RoomForm } from '../rooms/RoomForm';
+import { RoomFormSheet } from '../rooms/RoomFormSheet';
 import { RoomRow } from '../rooms/RoomRow';
 
 type RoomsStepValues = Pick<MoveOptions, 'rooms' | 'currency'>;
@@ -27,38 +27,37 @@ export function RoomsStep({ rooms, currency, onChange }: RoomsStepProps): ReactE
   return (
     <>
       <RowGroup>
-        {rooms.map((room) => (
-          <RoomRow
-            key={room.name}
-            room={room}
-            subtitle={room.isOrigin ? undefined : 'Only in your new home'}
-            onEdit={() => setSheet({ room })}
-            onDelete={() => onChange({ rooms: without(rooms, room) })}
-          />
-        ))}
-        <ListRow
-          icon="plus"
-          tint="gray"
-          title="Add a room"
-          trailing={null}
-          onPress={() => setSheet({})}
-        />
-      </RowGroup>
-      <RowGroup>
         <CurrencyRow value={currency} onChange={(code) => onChange({ currency: code })} />
       </RowGroup>
-      <Sheet
-        title={editedRoom ? 'Edit room' : 'New room'}
-        isOpen={sheet !== null}
-        onClose={() => setSheet(null)}
-      >
-        <RoomForm
+      <Section label="Rooms to pack">
+        <RowGroup>
+          {rooms.map((room) => (
+            <RoomRow
+              key={room.name}
+              room={room}
+              subtitle={room.isOrigin ? undefined : 'Only in your new home'}
+              onEdit={() => setSheet({ room })}
+              onDelete={() => onChange({ rooms: without(rooms, room) })}
+            />
+          ))}
+          <ListRow
+            icon="plus"
+            tint="gray"
+            title="Add a room"
+            trailing={null}
+            onPress={() => setSheet({})}
+          />
+        </RowGroup>
+      </Section>
+      {sheet && (
+        <RoomFormSheet
           room={editedRoom}
           otherRooms={rooms.filter((room) => room !== editedRoom)}
           isOrigin
           onSubmit={saveRoom}
+          onClose={() => setSheet(null)}
         />
-      </Sheet>
+      )}
     </>
   );
 }

@@ -7,13 +7,15 @@ import { Button, RowContent, ScrollBody, Text } from '../../shared/ui';
 import type { ScreenProps } from '../common/routes';
 import { useServices } from '../common/useServices';
 
-/** The space above and below the titles, as a fraction of the window's height. */
-const TITLE_PADDING_RATIO = 0.1;
+/** The approximate height of the screen without the padding above and below the titles. */
+const CONTENT_HEIGHT = 600;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { apiUrl } = useServices();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const freeHeight = height - insets.top - insets.bottom - CONTENT_HEIGHT;
+  const titlePadding = Math.max(freeHeight / 2, spacing.xl);
   return (
     <ScrollBody
       footer={
@@ -32,12 +34,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
     >
       <View style={styles.illustration}>
         <ProgressIllustration width={width} percentDone={30}>
-          <View
-            style={[
-              styles.titles,
-              { marginTop: insets.top, paddingVertical: height * TITLE_PADDING_RATIO },
-            ]}
-          >
+          <View style={[styles.titles, { marginTop: insets.top, paddingVertical: titlePadding }]}>
             <Text role="heading" variant="countdown">
               Boxturtle
             </Text>

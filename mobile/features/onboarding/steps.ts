@@ -2,7 +2,7 @@ export const STEPS = [
   {
     name: 'details',
     title: 'When’s the big day?',
-    subtitle: 'A best guess is fine. You can change it later.',
+    subtitle: 'A best guess is fine for now.',
   },
   {
     name: 'moveType',
@@ -16,8 +16,8 @@ export const STEPS = [
   },
   {
     name: 'rooms',
-    title: 'Any rooms to pack?',
-    subtitle: 'Each gets a packing task. Tap one to edit it.',
+    title: 'Almost there',
+    subtitle: 'Tap anything you’d like to change.',
   },
 ] as const;
 

@@ -2,10 +2,9 @@ import { getChangedFields, type Room, type RoomValues } from '@boxturtle/domain'
 import { useState, type ReactElement } from 'react';
 import { createRoom } from '../../repositories/roomWrites';
 import { createId } from '../../services/ids/createId';
-import { Sheet } from '../../shared/ui';
 import { useWrite } from '../common/useWrite';
 import { useCurrentMove } from '../moves/MoveSelectionProvider';
-import { RoomForm } from './RoomForm';
+import { RoomFormSheet } from './RoomFormSheet';
 import { useRooms } from './useRooms';
 
 interface OpenRoomSheetProps {
@@ -37,14 +36,13 @@ function OpenRoomSheet({ room, isOrigin, onSaved, onClose }: OpenRoomSheetProps)
   };
 
   return (
-    <Sheet isOpen title={initialRoom ? 'Edit room' : 'New room'} onClose={onClose}>
-      <RoomForm
-        isOrigin={isOrigin}
-        room={initialRoom}
-        otherRooms={rooms.filter(({ id }) => id !== roomId)}
-        onSubmit={saveRoom}
-      />
-    </Sheet>
+    <RoomFormSheet
+      isOrigin={isOrigin}
+      room={initialRoom}
+      otherRooms={rooms.filter(({ id }) => id !== roomId)}
+      onSubmit={saveRoom}
+      onClose={onClose}
+    />
   );
 }
 

@@ -10,7 +10,7 @@ import { useCurrentMove, useMoveSelection } from '../moves/MoveSelectionProvider
 import { MOVE_TYPE_TILES } from '../moves/moveTypeAppearance';
 import { PremiumBanner } from '../premium/PremiumBanner';
 import { useRooms } from '../rooms/useRooms';
-import { MoveNameForm } from './MoveNameForm';
+import { MoveNameSheet } from './MoveNameSheet';
 import { MovingDateForm } from './MovingDateForm';
 import { useUpdateMove, type MoveEdits } from './useUpdateMove';
 
@@ -90,9 +90,9 @@ export function MoveSection(): ReactElement {
           onChange={(currency) => updateMove({ currency })}
         />
       </RowGroup>
-      <Sheet title="Rename move" isOpen={sheetName === 'name'} onClose={closeSheet}>
-        <MoveNameForm name={move.name} onSubmit={submitSheet} />
-      </Sheet>
+      {sheetName === 'name' && (
+        <MoveNameSheet name={move.name} onSubmit={submitSheet} onClose={closeSheet} />
+      )}
       <Sheet title="Moving date" isOpen={sheetName === 'date'} onClose={closeSheet}>
         <MovingDateForm movingDate={move.movingDate} onSubmit={submitSheet} />
       </Sheet>

@@ -4,6 +4,7 @@ import appConfig from '../../app.json';
 import { Mascot } from '../../shared/artwork/Mascot';
 import { spacing } from '../../shared/theme';
 import { RowGroup, ScreenLayout, Text } from '../../shared/ui';
+import { useCurrentMove } from '../moves/MoveSelectionProvider';
 import { SubscriptionSection } from '../premium/SubscriptionSection';
 import { ReminderSection } from '../reminders/ReminderSection';
 import { SyncSection } from '../sync/SyncSection';
@@ -12,9 +13,11 @@ import { DeleteMoveRow } from './DeleteMoveRow';
 import { MoveSection } from './MoveSection';
 
 export function SettingsScreen(): ReactElement {
+  const moveId = useCurrentMove().id;
   return (
     <ScreenLayout title="Settings">
-      <MoveSection />
+      {/* The key closes an open sheet when sync deletes the move and another becomes current. */}
+      <MoveSection key={moveId} />
       <ReminderSection />
       <SyncSection />
       <AppearanceSection />

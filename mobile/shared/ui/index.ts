@@ -12,6 +12,7 @@ export * from './DateRow';
 export * from './DateSheet';
 export * from './DiscardSheet';
 export * from './Divider';
+export * from './FormSheet';
 export * from './FormTextField';
 export * from './Icon';
 export * from './IconButton';

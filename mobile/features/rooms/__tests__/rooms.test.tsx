@@ -48,6 +48,17 @@ it('rejects a duplicate name inline', async () => {
   expect(await screen.findByText('You already have a room with this name')).toBeOnTheScreen();
 });
 
+it('keeps the entered name when the discard prompt is declined', async () => {
+  await openRooms();
+  await pressButton('Add a room');
+  await enterText('Room name', 'Sunroom');
+  await pressButton('Dismiss');
+
+  await pressButton('Keep editing');
+
+  expect(await screen.findByDisplayValue('Sunroom')).toBeOnTheScreen();
+});
+
 it('deletes a room without boxes immediately', async () => {
   const { readRecords } = await openRooms();
 

@@ -7,21 +7,28 @@ import {
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { Button, FormTextField, RowGroup, SwitchRow } from '../../shared/ui';
+import { Button, FormSheet, FormTextField, RowGroup, SwitchRow } from '../../shared/ui';
 import { RoomColorField } from './RoomColorField';
 import { RoomTypeField } from './RoomTypeField';
 
-interface RoomFormProps {
+interface RoomFormSheetProps {
   /** Undefined for a new room. */
   room: RoomValues | undefined;
   otherRooms: RoomValues[];
   /** The initial `isOrigin` of a new room. */
   isOrigin: boolean;
   onSubmit: (values: RoomValues) => Promise<void> | void;
+  onClose: () => void;
 }
 
-export function RoomForm({ room, otherRooms, isOrigin, onSubmit }: RoomFormProps): ReactElement {
-  const { control, handleSubmit } = useForm({
+export function RoomFormSheet({
+  room,
+  otherRooms,
+  isOrigin,
+  onSubmit,
+  onClose,
+}: RoomFormSheetProps): ReactElement {
+  const { control, formState, handleSubmit } = useForm({
     defaultValues: {
       name: room?.name ?? '',
       color: room?.color ?? getLeastUsedRoomColor(otherRooms),
@@ -45,7 +52,11 @@ export function RoomForm({ room, otherRooms, isOrigin, onSubmit }: RoomFormProps
   const submitForm = handleSubmit((values) => onSubmit(values));
 
   return (
-    <>
+    <FormSheet
+      title={room ? 'Edit room' : 'New room'}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+    >
       <FormTextField
         control={control}
         name="name"
@@ -75,6 +86,6 @@ export function RoomForm({ room, otherRooms, isOrigin, onSubmit }: RoomFormProps
         />
       </RowGroup>
       <Button label="Save room" onPress={submitForm} />
-    </>
+    </FormSheet>
   );
 }
