@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { openApp } from '../dev/automation/openApp';
 import { buildSampleMove } from '../dev/samples/sampleMove';
 import { openTab, pressButton, pressByRole } from './support/interactions';
+import { signIn } from './support/signIn';
 
 async function readPngSize(filePath) {
   const bytes = await readFile(filePath);
@@ -16,9 +17,22 @@ async function runPanelAction(page, name) {
 }
 
 async function openSampleMoveWithPanel(page) {
+  // openApp sets the address of the test server for this and every later page load.
+  await openApp(page);
   await page.goto('/?devPanel');
   await runPanelAction(page, 'Load sample move');
   await openTab(page, 'More');
+}
+
+async function signInWithPremium(page) {
+  await openSampleMoveWithPanel(page);
+  await runPanelAction(page, 'Grant premium');
+  const proofResponse = page.waitForResponse(
+    (response) => response.url().endsWith('/entitlement') && response.request().method() === 'POST',
+  );
+  const email = await signIn(page);
+  await proofResponse;
+  return email;
 }
 
 test('a purchase unlocks a share card of 1,080 by 1,350 pixels', async ({ page }) => {
@@ -46,10 +60,20 @@ test('the developer panel sets the next purchase outcome', async ({ page }) => {
   await expect(page.getByText('Waiting for approval')).toBeVisible();
 });
 
-test('the developer panel expires premium', async ({ page }) => {
-  await openSampleMoveWithPanel(page);
-  await runPanelAction(page, 'Grant premium');
-  await page.getByText('You have Premium').waitFor();
+test('a purchase unlocks a second device of the account', async ({ page, browser }) => {
+  const email = await signInWithPremium(page);
+  const secondPage = await browser.newPage();
+  await openApp(secondPage);
+
+  await signIn(secondPage, email);
+  await openTab(secondPage, 'More');
+
+  await expect(secondPage.getByText('Included with your account')).toBeVisible();
+  await secondPage.close();
+});
+
+test('the developer panel expires the premium of a signed-in user', async ({ page }) => {
+  await signInWithPremium(page);
 
   await runPanelAction(page, 'Expire premium');
 

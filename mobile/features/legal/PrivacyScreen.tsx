@@ -16,7 +16,7 @@ const SECTIONS: DocumentSection[] = [
   },
   {
     heading: 'Camera and photos',
-    text: 'We save only the photos you take or pick, without their location. Labels are scanned on your phone. The scanner’s maker may receive performance details, but never your pictures.',
+    text: 'We save only the photos you take or pick, without their location. Labels are scanned on your phone. Where the scanner is Google’s, it sends Google usage and performance details, never your pictures.',
   },
   {
     heading: 'Purchases',

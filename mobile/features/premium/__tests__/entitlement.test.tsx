@@ -72,6 +72,15 @@ describe('the account entitlement', () => {
     );
   });
 
+  it('ends at sign-out', async () => {
+    await openMoreTabWithAccountPremium();
+    await pressButton('Settings');
+
+    await pressButton(/^Sign out/);
+
+    expect(await screen.findByText('Free plan')).toBeOnTheScreen();
+  });
+
   it('stays in effect when the session expires', async () => {
     const api = await openMoreTabWithAccountPremium();
     api.setResponse('GET /entitlement', { status: 401 });
@@ -80,5 +89,27 @@ describe('the account entitlement', () => {
     await pressButton('Not now');
 
     expect(await screen.findByText('Included with your account')).toBeOnTheScreen();
+  });
+});
+
+describe('the subscription section', () => {
+  it('opens the subscription page of the store', async () => {
+    const { services } = await openMoreTab({ isPremium: true });
+    jest.spyOn(services.billing, 'openSubscriptionPage');
+    await pressButton('Settings');
+
+    await pressButton('Manage subscription');
+
+    expect(services.billing.openSubscriptionPage).toHaveBeenCalledTimes(1);
+  });
+
+  it('restores a purchase', async () => {
+    const { services } = await openMoreTab();
+    await services.billing.buy(MONTHLY);
+    await pressButton('Settings');
+
+    await pressButton('Restore purchase');
+
+    expect(await screen.findByText('Your purchase is restored')).toBeOnTheScreen();
   });
 });
