@@ -42,6 +42,30 @@ it('expires the session on a 401 and keeps the queue', async () => {
   expect(await device.readBacklog()).toMatchObject({ pendingChangeCount: 1 });
 });
 
+it('ignores a late 401 for a token that a new sign-in has replaced', async () => {
+  const device = await createSignedInDevice();
+  const { authenticator, transport } = device.app;
+  const { email } = device.getOwner();
+  const tokenResponse = await getServer().signIn(email);
+  await transport.revokeToken();
+
+  const pendingResult = transport.getEntitlement();
+  await authenticator.startSession(email, tokenResponse);
+
+  expect((await pendingResult).failure.kind).toBe('unauthorized');
+  expect(device.getOwner().status).toBe('signedIn');
+});
+
+it('signs in when the stored token is unreadable', async () => {
+  const device = await createSignedInDevice();
+  await device.app.authenticator.signOut();
+  jest.spyOn(device.services.secureStorage, 'getItem').mockRejectedValueOnce(new Error('corrupt'));
+
+  await device.signIn(device.getOwner().email);
+
+  expect(await device.app.transport.getEntitlement()).toMatchObject({ ok: true });
+});
+
 describe('switching accounts', () => {
   let device;
 

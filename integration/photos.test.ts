@@ -1,10 +1,11 @@
 import { buildMove, MOVE_ID } from '../dev/samples/recordBuilders';
+import { runQuery } from '../dev/server/postgres';
 import { generateJpeg } from '../dev/server/simulatedUser';
 import { dropNextRequest, runDuringNextRequest } from './support/faults';
 import { addPhoto, BOX, deleteRecord, getSyncStatus, updateBox } from './support/records';
 import { setUpDevices, syncInOrder } from './support/setUpDevices';
 
-const { createSyncedPair } = setUpDevices({ photoBytesPerUser: 5000 });
+const { getServer, createSyncedPair, addDevice } = setUpDevices({ photoBytesPerUser: 5000 });
 
 let deviceA;
 let deviceB;
@@ -164,4 +165,18 @@ it('downloads a lost file again at the next launch', async () => {
   await deviceA.syncAll();
 
   expect(await deviceA.app.photoStorage.listPhotoIds()).toEqual(['photo-1']);
+});
+
+it('uploads a photo again when an edit restores its box after the server has freed it', async () => {
+  await addPhoto(deviceA, 'photo-1');
+  await syncInOrder(deviceA, deviceB);
+  await deleteRecord(deviceA, 'box', BOX.id);
+  await deviceA.syncAll();
+  await runQuery(getServer().databaseUrl, 'delete from photos');
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 31 * 86_400_000);
+
+  await updateBox(deviceB, { notes: 'still needed' });
+  await deviceB.syncAll();
+
+  expect(await (await addDevice(deviceB)).app.photoStorage.listPhotoIds()).toEqual(['photo-1']);
 });

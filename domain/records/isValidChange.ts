@@ -1,4 +1,3 @@
-import conformsTo from 'lodash/conformsTo';
 import isBoolean from 'lodash/isBoolean';
 import isString from 'lodash/isString';
 import { COST_CATEGORIES } from '../costs/cost';
@@ -125,5 +124,5 @@ const FIELD_PREDICATES: { [Type in RecordType]: Record<keyof RecordData<Type>, P
 export function isValidChange({ recordType, id, data }: Change): boolean {
   if (!RECORD_TYPES.includes(recordType) || !isId(id)) return false;
   const predicates: Record<string, Predicate> = FIELD_PREDICATES[recordType];
-  return conformsTo(data, predicates);
+  return Object.entries(predicates).every(([fieldName, isValid]) => isValid(data[fieldName]));
 }

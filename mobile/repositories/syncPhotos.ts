@@ -1,5 +1,5 @@
 import type { RecordType } from '@boxturtle/domain';
-import { and, eq, isNotNull, isNull, notExists, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, inArray, isNotNull, isNull, not, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { Database } from './database';
 import { records } from './schema';
@@ -13,17 +13,24 @@ export interface UntransferredPhoto {
 
 const parents = alias(records, 'parents');
 
-/** Leaves out deleted photos and the photos of a deleted box or move. */
-export function listUntransferredPhotos(database: Database): Promise<UntransferredPhoto[]> {
-  function excludeDeletedParent(recordType: RecordType, id: SQL): SQL {
-    const isDeletedParent = and(
+/** Tests whether the box or the move of a `boxPhoto` row of `records` has `flag` set. */
+function hasFlaggedParent(database: Database, flag: 'deleted' | 'pending'): SQL {
+  function matchParent(recordType: RecordType, id: SQL): SQL {
+    const condition = and(
       eq(parents.recordType, recordType),
       eq(parents.id, id),
-      eq(parents.deleted, true),
+      eq(parents[flag], true),
     );
-    return notExists(database.select({ id: parents.id }).from(parents).where(isDeletedParent));
+    return exists(database.select({ id: parents.id }).from(parents).where(condition));
   }
 
+  const hasFlaggedBox = matchParent('box', sql`${records.data} ->> 'boxId'`);
+  const hasFlaggedMove = matchParent('move', sql`${records.moveId}`);
+  return sql`(${hasFlaggedBox} OR ${hasFlaggedMove})`;
+}
+
+/** Leaves out deleted photos and the photos of a deleted box or move. */
+export function listUntransferredPhotos(database: Database): Promise<UntransferredPhoto[]> {
   return database
     .select({ photoId: records.id, isRecordPending: records.pending })
     .from(records)
@@ -33,8 +40,7 @@ export function listUntransferredPhotos(database: Database): Promise<Untransferr
         eq(records.recordType, 'boxPhoto'),
         eq(records.deleted, false),
         isNull(photoTransfers.photoId),
-        excludeDeletedParent('box', sql`${records.data} ->> 'boxId'`),
-        excludeDeletedParent('move', sql`${records.moveId}`),
+        not(hasFlaggedParent(database, 'deleted')),
       ),
     );
 }
@@ -60,4 +66,13 @@ export async function clearIncompletePhotoTransfers(
 
 export async function clearPhotoTransfers(database: Database): Promise<void> {
   await database.delete(photoTransfers);
+}
+
+/** Queues again the photos of each box and move that has a pending change. */
+export async function clearPendingParentTransfers(database: Database): Promise<void> {
+  const photoIds = database
+    .select({ id: records.id })
+    .from(records)
+    .where(and(eq(records.recordType, 'boxPhoto'), hasFlaggedParent(database, 'pending')));
+  await database.delete(photoTransfers).where(inArray(photoTransfers.photoId, photoIds));
 }

@@ -19,10 +19,11 @@ export class TokenStore {
   /** Returns the previous token. A null `entry` removes it. */
   replaceToken(entry: TokenResponse | null): Promise<string | null> {
     return this.mutex.runExclusive(async () => {
-      const previousEntry = await this.readEntry();
+      // An entry that the keystore can no longer decrypt must not block its replacement.
+      const [previous] = await Promise.allSettled([this.readEntry()]);
       if (entry) await this.secureStorage.setItem(STORAGE_KEY, JSON.stringify(entry));
-      else if (previousEntry) await this.secureStorage.removeItem(STORAGE_KEY);
-      return previousEntry?.token ?? null;
+      else await this.secureStorage.removeItem(STORAGE_KEY);
+      return previous.status === 'fulfilled' ? (previous.value?.token ?? null) : null;
     });
   }
 

@@ -1,8 +1,7 @@
-import { clearPhotoTransfers } from '../../repositories/syncPhotos';
-import { markAllRecordsPending } from '../../repositories/syncPush';
 import { ApiFailureError, unwrapResult } from '../api/apiResult';
 import { applySyncResponse } from './applySyncResponse';
 import { readPushPage } from './readPushPage';
+import { requeueUnconfirmedItems } from './requeueUnconfirmedItems';
 import { getCursorSetting, getLastSyncedAtSetting, type SyncContext } from './syncContext';
 
 function isCursorError(error: unknown): boolean {
@@ -13,14 +12,7 @@ function isCursorError(error: unknown): boolean {
 async function exchangePages(context: SyncContext): Promise<void> {
   const { transport, recordStore, settingsStore, storageName } = context;
   const cursorSetting = getCursorSetting(storageName);
-
-  // Without a cursor the device cannot know what the server has, so it sends everything.
-  if (settingsStore.getValue(cursorSetting) === null) {
-    await recordStore.runTransaction(async ({ database }) => {
-      await markAllRecordsPending(database);
-      await clearPhotoTransfers(database);
-    });
-  }
+  await requeueUnconfirmedItems(context);
 
   let hasMore = true;
   while (hasMore) {
