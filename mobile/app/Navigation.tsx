@@ -4,6 +4,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { SessionExpiredPrompt } from '../features/account/SessionExpiredPrompt';
 import { ReminderScheduler } from '../features/reminders/ReminderScheduler';
+import { ArrivedMoveNotifier } from '../features/sync/ArrivedMoveNotifier';
 import { useColors, useResolvedColorScheme } from '../shared/theme';
 import { LINKING } from './linking';
 import { RootStack } from './RootStack';
@@ -19,6 +20,7 @@ export function Navigation({ children }: PropsWithChildren): ReactElement {
         <RootStack />
         <ReminderScheduler />
         <SessionExpiredPrompt />
+        <ArrivedMoveNotifier />
         {children}
       </BottomSheetModalProvider>
     </NavigationContainer>

@@ -7,6 +7,20 @@ export const TEST_EMAIL = 'mover@example.com';
 export const NETWORK_ERROR = { errorCode: AxiosError.ERR_NETWORK };
 export const TIMEOUT_ERROR = { errorCode: AxiosError.ETIMEDOUT };
 
+/** Returns a response to `POST /sync` that delivers `recordSet`. */
+export function buildPullResponse(recordSet) {
+  const changes = Object.entries(recordSet).flatMap(([recordType, records]) =>
+    records.map(({ id, updatedAt, deleted, ...data }) => ({
+      recordType,
+      id,
+      updatedAt,
+      deleted,
+      data,
+    })),
+  );
+  return { body: { cursor: '0', changes, hasMore: false, rejectedChanges: [] } };
+}
+
 const API_URL = 'https://api.boxturtle.test';
 const TOKEN_RESPONSE = { token: 'token-1', userId: 'user-1' };
 const DEFAULT_RESPONSES = {
@@ -14,7 +28,7 @@ const DEFAULT_RESPONSES = {
   'POST /auth/token': { body: TOKEN_RESPONSE },
   'DELETE /auth/token': { status: 204 },
   'DELETE /account': { status: 204 },
-  'POST /sync': { body: { cursor: '0', changes: [], hasMore: false, rejectedChanges: [] } },
+  'POST /sync': buildPullResponse({}),
   'PUT /photos/:id': { body: {} },
   'GET /photos/:id': { status: 404 },
   'GET /entitlement': { body: { premium: false, productId: null, expiresAt: null } },

@@ -35,7 +35,7 @@ export function DeleteAccountRow({ email, userId }: DeleteAccountRowProps): Reac
       <ConfirmationSheet
         isOpen={isSheetOpen}
         title="Delete your account?"
-        message={`This erases every move and photo backed up for ${email} and signs out all your phones. It can’t be undone. The copy on this phone stays until you delete the move.`}
+        message={`This erases every move and photo backed up for ${email} and signs out all your phones. It can’t be undone. The copy on this phone stays, and a subscription runs until you cancel it in your app store.`}
         confirmLabel="Delete my account"
         cancelLabel="Keep my account"
         isConfirming={isPending}

@@ -28,7 +28,8 @@ export function EmailForm({ defaultEmail, onCodeSent }: EmailFormProps): ReactEl
       footer={<Button label="Email me a code" isLoading={isPending} onPress={submitForm} />}
     >
       <SignInIntro title="Keep your move safe">
-        New or returning, all you need is your email. Sync is free.
+        Back up your move and sync it between phones, free. New or returning, all you need is your
+        email.
       </SignInIntro>
       <FormTextField
         control={control}

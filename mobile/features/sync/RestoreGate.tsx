@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useColors } from '../../shared/theme';
 import { Button, MessageView, ScrollBody } from '../../shared/ui';
 import { useSession } from '../account/SessionProvider';
-import { useSignOut } from '../account/useSignOut';
 import { useStackNavigation } from '../common/routes';
+import { useAllRecords } from '../common/useRecords';
 import { FAILURE_MESSAGES } from './syncMessages';
 import { useSyncEngine } from './SyncProvider';
 import { useLastSyncedAt, useSyncStatus } from './useSyncStatus';
@@ -42,26 +42,25 @@ function RestoreProgress(): ReactElement {
 
 function EmptyAccountMessage({ email }: { email: string }): ReactElement {
   const navigation = useStackNavigation();
-  const signOut = useSignOut();
-  const switchAccount = (): void => {
-    void signOut();
-    navigation.navigate('SignIn');
-  };
   return (
     <MessageView title="You’re signed in" message={`There’s no move saved for ${email} yet.`}>
       <Button label="Plan my move" onPress={() => navigation.navigate('NewMove')} />
-      <Button label="Use a different email" variant="text" onPress={switchAccount} />
+      <Button
+        label="Switch or manage account"
+        variant="text"
+        onPress={() => navigation.navigate('SignIn')}
+      />
     </MessageView>
   );
 }
 
-/** Wraps the screen that is shown while no move exists, and replaces it for the first sync. */
+/** Replaces `children`, the Welcome screen, during the first sync and for an empty account. */
 export function RestoreGate({ children }: PropsWithChildren): ReactElement {
   const session = useSession();
   const hasSynced = useLastSyncedAt() !== null;
-  const [hadSyncedAtMount] = useState(hasSynced);
+  const hasDeletedMove = useAllRecords('move').some((move) => move.deleted);
 
-  if (session.status !== 'signedIn' || hadSyncedAtMount) return <>{children}</>;
+  if (session.status !== 'signedIn' || (hasSynced && hasDeletedMove)) return <>{children}</>;
   return (
     <SafeAreaView edges={['top']} style={styles.screen}>
       <ScrollBody>

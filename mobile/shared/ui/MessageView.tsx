@@ -49,6 +49,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.accentContainer,
   },
   title: { alignSelf: 'stretch' },
-  message: { maxWidth: 320 },
+  message: { width: '100%', maxWidth: 320 },
   actions: { gap: spacing.sm, marginTop: spacing.md },
 }));

@@ -1,0 +1,19 @@
+import { enterText, openTab, pressButton } from './interactions';
+import { readCode } from './signIn';
+
+export async function openSettings(page) {
+  await openTab(page, 'More');
+  await pressButton(page, /^Settings/);
+}
+
+export async function submitEmail(page, email) {
+  await enterText(page, 'Email', email);
+  await pressButton(page, 'Email me a code');
+  await page.getByRole('heading', { name: 'Check your email' }).waitFor();
+}
+
+export async function signInFromWelcome(page, email) {
+  await pressButton(page, 'I already have an account');
+  await submitEmail(page, email);
+  await enterText(page, 'Six-digit code', await readCode(email));
+}
