@@ -18,7 +18,7 @@ export interface SearchDocument {
   /** How central each term is to the entry, from 0 to 1. */
   termStrengths: Map<string, number>;
   /** The n-grams of each of `entry.questions`. */
-  phrasingNgrams: Set<string>[];
+  phrasingNgrams: string[][];
   ngrams: Set<string>;
 }
 
@@ -57,7 +57,7 @@ export function createSearchDocument(entry: SearchableEntry): SearchDocument {
     keywordTerms,
     answerTerms,
     termStrengths: new Map(allTerms.map((term) => [term, getStrength(term)])),
-    phrasingNgrams: phrasingNgrams.map((ngrams) => new Set(ngrams)),
+    phrasingNgrams,
     ngrams: new Set(phrasingNgrams.flat()),
   };
 }

@@ -58,7 +58,7 @@ export function createSearchIndex(entries: readonly SearchableEntry[]): SearchIn
   function parseQuestion(text: string): ParsedQuestion {
     const words = correctSpelling(splitWords(text));
     const terms = extractTerms(words);
-    return { words, terms, ngrams: extractNgrams(words) };
+    return { words, terms, ngrams: new Set(extractNgrams(words)) };
   }
 
   function findMatches(question: ParsedQuestion, requestMoveType: MoveType): EntryMatch[] {

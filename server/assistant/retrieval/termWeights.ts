@@ -65,12 +65,21 @@ export function createTermWeights(documents: SearchDocument[]): TermWeights {
     return 1 - Math.log1p(documentFrequency) / Math.log1p(documents.length);
   }
 
-  function getTermWeight(term: string): number {
+  function calculateTermWeight(term: string): number {
     const logRarity =
       Math.log(COMMON_WORD_COUNT / (getEnglishCount(term) + 1)) /
       Math.log(COMMON_WORD_COUNT / RARE_WORD_COUNT);
     const rarity = MIN_RARITY + (1 - MIN_RARITY) * clamp(logRarity, 0, 1);
     return invertFrequency(getTermFrequency(term)) * rarity;
+  }
+
+  const indexedTerms = new Set(documents.flatMap(({ termStrengths }) => [...termStrengths.keys()]));
+  const indexedWeights = new Map(
+    [...indexedTerms].map((term) => [term, calculateTermWeight(term)]),
+  );
+
+  function getTermWeight(term: string): number {
+    return indexedWeights.get(term) ?? calculateTermWeight(term);
   }
 
   function getSubjectWeight(term: string): number {

@@ -12,7 +12,7 @@ export interface ParsedQuestion {
   /** Normalized and spell-corrected, including stop words and numbers. */
   words: string[];
   terms: string[];
-  ngrams: string[];
+  ngrams: Set<string>;
 }
 
 export interface MatchInput {
@@ -99,7 +99,7 @@ export function measureCentroidSimilarity({ question, document, weights }: Match
 
 /** Leaves out the question's terms, which the other features measure. */
 export function measureNgramWeight({ question, document, weights }: MatchInput): number {
-  const sharedNgrams = question.ngrams.filter(
+  const sharedNgrams = [...question.ngrams].filter(
     (ngram) => document.ngrams.has(ngram) && !question.terms.includes(ngram),
   );
   return sumBy(sharedNgrams, weights.getNgramWeight);
@@ -108,8 +108,8 @@ export function measureNgramWeight({ question, document, weights }: MatchInput):
 /** Near 1 only when the question repeats a phrasing almost word for word. */
 export function measureVerbatimSimilarity({ question, document }: MatchInput): number {
   const diceCoefficients = document.phrasingNgrams.map((ngrams) => {
-    const sharedCount = question.ngrams.filter((ngram) => ngrams.has(ngram)).length;
-    return (2 * sharedCount) / (ngrams.size + question.ngrams.length);
+    const sharedCount = ngrams.filter((ngram) => question.ngrams.has(ngram)).length;
+    return (2 * sharedCount) / (ngrams.length + question.ngrams.size);
   });
   return Math.max(...diceCoefficients) ** VERBATIM_EXPONENT;
 }
