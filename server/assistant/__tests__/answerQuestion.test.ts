@@ -9,6 +9,8 @@ it.each([
   ['apartment', 'how do i change my address', 'mail-forward'],
   ['apartment', 'how much to tip', 'tip-amount'],
   ['apartment', 'how to move a table', 'tables'],
+  ['apartment', 'landlord kept 400 bucks for carpet cleaning can he do that', 'cleaning-deduction'],
+  ['house', 'when do i cancel homeowners on the old house', 'home-insurance-cancel'],
   ['house', 'is it dumb to book movers the same day as closing', 'closing-same-day'],
   ['house', 'do i really need all new locks after buying', 'locks'],
   ['house', 'when can i let the cat outside after we move', 'cat-outside'],
