@@ -1,3 +1,4 @@
+import isObject from 'lodash/isObject';
 import { mixed, number, object, string, type ObjectSchema } from 'yup';
 import { isCalendarDate, type CalendarDate } from '../dates';
 import { MOVE_TYPES, type MoveType } from '../moves';
@@ -17,6 +18,8 @@ export interface AssistantRequest {
   clientDate?: CalendarDate;
   /** Template keys of the move's open tasks. When absent, every task of `type` may be open. */
   openTaskKeys?: string[];
+  /** Due dates of rescheduled tasks by template key. */
+  taskDueDates?: Record<string, CalendarDate>;
 }
 
 export interface AssistantResponse {
@@ -25,6 +28,10 @@ export interface AssistantResponse {
 
 function isStringArray(value: unknown): value is string[] {
   return Array.isArray(value) && value.every((item) => typeof item === 'string');
+}
+
+function isDateRecord(value: unknown): value is Record<string, CalendarDate> {
+  return isObject(value) && Object.values(value).every(isCalendarDate);
 }
 
 const calendarDateSchema = string().test(
@@ -41,4 +48,5 @@ export const assistantRequestSchema: ObjectSchema<AssistantRequest> = object({
   clientDate: calendarDateSchema,
   // `array(string())` would run a separate validation for each of several hundred keys.
   openTaskKeys: mixed(isStringArray),
+  taskDueDates: mixed(isDateRecord),
 });

@@ -1,4 +1,11 @@
-import { calculateTaskProgress, isTaskOpen, type AssistantResponse } from '@boxturtle/domain';
+import {
+  calculateTaskProgress,
+  getTemplateDayOffset,
+  isTaskOpen,
+  type AssistantResponse,
+  type CalendarDate,
+  type Task,
+} from '@boxturtle/domain';
 import uniq from 'lodash/uniq';
 import type { ApiResult } from '../../services/api/apiResult';
 import { useApiClient } from '../account/SessionProvider';
@@ -6,6 +13,14 @@ import { useTasks } from '../checklist/useTasks';
 import { useToday } from '../common/TodayProvider';
 import { useCurrentMove } from '../moves/MoveSelectionProvider';
 import { useRefreshEntitlement } from '../premium/EntitlementProvider';
+
+function getRescheduledDueDates(tasks: Task[]): Record<string, CalendarDate> {
+  return Object.fromEntries(
+    tasks.flatMap(({ template, dayOffset, dueDate }) =>
+      template && dayOffset !== getTemplateDayOffset(template) ? [[template.key, dueDate]] : [],
+    ),
+  );
+}
 
 /** Returns a function that sends `text` with the current move's context. */
 export function useRequestAnswer(): (text: string) => Promise<ApiResult<AssistantResponse>> {
@@ -26,6 +41,7 @@ export function useRequestAnswer(): (text: string) => Promise<ApiResult<Assistan
       percentDone: calculateTaskProgress(movingTasks).percentDone,
       clientDate: today,
       openTaskKeys: uniq(openTasks.flatMap((task) => task.templateKey ?? [])),
+      taskDueDates: getRescheduledDueDates(openTasks),
     };
     const result = await apiClient.askAssistant(request);
     const isPremiumRequired =

@@ -59,7 +59,8 @@ export function createMoveContext(request: AssistantRequest): MoveContext {
   ).map((template) => ({
     key: template.key,
     title: getTemplateTitle(template),
-    dueDate: addDays(request.date, getTemplateDayOffset(template)),
+    dueDate:
+      request.taskDueDates?.[template.key] ?? addDays(request.date, getTemplateDayOffset(template)),
     isCritical: template.isCritical ?? false,
     isOpen: isTemplateOpen(template, request),
   }));

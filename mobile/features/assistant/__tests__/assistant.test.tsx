@@ -42,6 +42,7 @@ it('sends the question with the context of the move', async () => {
     percentDone: 0,
     clientDate: getDateFromToday(0),
     openTaskKeys: expect.arrayContaining(['schedule-internet']),
+    taskDueDates: {},
   });
 });
 

@@ -102,3 +102,14 @@ it('answers from a task template that no knowledge entry covers', () => {
 
   expect(answer).toContain('"Register for your classes" is due Wed, Jan 27');
 });
+
+it('does not count a rescheduled task as overdue', () => {
+  const context = { openTaskKeys: ['book-movers'], date: '2027-03-01', clientDate: '2027-02-20' };
+
+  const answer = getAnswer('am i behind', {
+    ...context,
+    taskDueDates: { 'book-movers': '2027-02-22' },
+  });
+
+  expect(answer).toMatch(/^You're on track[^]*Book your movers \(Mon, Feb 22\)/);
+});
