@@ -5,13 +5,15 @@ import type { Bounds, Shape } from './drawing';
 
 /**
  * Level Q recovers a code that is 25% damaged. Scanners read any mask, and a fixed one avoids
- * scoring all eight, which is most of the encoding time.
+ * scoring all eight.
  */
 const QR_CODE_OPTIONS = { errorCorrectionLevel: 'Q', maskPattern: 2 } as const;
 
 /** Fills the square `bounds`; the caller leaves the quiet zone around it. */
 export function drawQrCode(text: string, bounds: Bounds): Shape {
-  const { size, data } = createQrCode(text, QR_CODE_OPTIONS).modules;
+  // One byte segment skips the search for an optimal segmentation, and gives all codes one size.
+  const segment = { mode: 'byte', data: new TextEncoder().encode(text) } as const;
+  const { size, data } = createQrCode([segment], QR_CODE_OPTIONS).modules;
   const rowPaths = times(size, (rowIndex) => {
     const bits = data.subarray(rowIndex * size, (rowIndex + 1) * size).join('');
     const commands = bits.replace(/1+|0+/g, (run) =>
