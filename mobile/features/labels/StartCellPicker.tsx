@@ -50,7 +50,7 @@ export function StartCellPicker({
       <View style={styles.description}>
         <Text variant="rowTitle">Used part of a sheet?</Text>
         <Text variant="detail" color="onSurfaceVariant">
-          Tap the first label that’s still there, and printing starts from it.
+          Tap the first unused label to start there.
         </Text>
       </View>
       <View role="radiogroup" aria-label="First label to print" style={styles.grid}>

@@ -138,3 +138,12 @@ it('shows a message when an export fails, and allows a retry', async () => {
 
   expect(services.printing.printedDocuments).toHaveLength(1);
 });
+
+it('starts no second export while one is running', async () => {
+  const { services } = await startLargeInventory();
+  await screen.findByRole('progressbar');
+
+  await pressButton(/^Share spreadsheet: Boxes/);
+
+  expect(services.sharing.sharedTextFiles).toEqual([]);
+});

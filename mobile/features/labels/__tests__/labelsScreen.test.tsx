@@ -119,3 +119,13 @@ it('shows an empty state without boxes', async () => {
 
   expect(await screen.findByText('No boxes to label yet')).toBeOnTheScreen();
 });
+
+it('prints one label when opened from a box', async () => {
+  const { services } = await renderApp({ records: RECORDS });
+  await openTab('Boxes');
+  await pressButton(/^Box 2/);
+
+  await pressButton(/^Print label/);
+
+  expect(listDescriptions(await printDocument(services))).toEqual(['Label for Box 2, Office']);
+});
