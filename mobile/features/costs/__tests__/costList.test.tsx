@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 import { buildCost } from '../../../../dev/samples/recordBuilders';
-import { enterText, pressButton, pressByRole } from '../../../__tests__/support/interactions';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressByRole,
+} from '../../../__tests__/support/interactions';
+import { renderApp } from '../../../__tests__/support/renderApp';
 import { DEPOSIT, openCosts, triggerRowAction, TRUCK } from './support/openCosts';
 
 it('shows the empty state without costs', async () => {
@@ -63,4 +69,20 @@ it('replaces a suggestion with the cost that it prefilled', async () => {
 
   expect(await screen.findByLabelText(/^Pet deposit, \$300.00, Due back/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Add Pet deposit')).toBeNull();
+});
+
+it('lists a cost that was logged from a task', async () => {
+  await renderApp();
+  await pressButton('Search tasks');
+  await enterText('Search tasks', 'elevator');
+  await pressButton(/^Book the elevator at both buildings/);
+  await pressButton(/^Log a cost/);
+  await enterText('Paid', '200');
+
+  await pressButton('Save');
+  await pressButton('Back');
+  await pressButton('Back');
+  await openTab('Costs');
+
+  expect(await screen.findByLabelText(/^Elevator deposit, \$200.00, Due back/)).toBeOnTheScreen();
 });
