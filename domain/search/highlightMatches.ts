@@ -8,7 +8,8 @@ export interface TextSegment {
 
 /** A base character with its combining marks, including half-width Japanese voicing marks. */
 const CHARACTER = /[^][\p{M}\uff9e\uff9f]*/gu;
-const MAX_EXCERPT_LENGTH = 80;
+const MAX_UNTRUNCATED_LENGTH = 80;
+const EXCERPT_LENGTH = 52;
 const LEADING_CONTEXT_LENGTH = 20;
 const ELLIPSIS: TextSegment = { text: '…', isMatch: false };
 
@@ -36,13 +37,13 @@ function findMatchIndexes(characters: string[], terms: string[]): Set<number> {
 }
 
 function createExcerpt(characters: TextSegment[]): TextSegment[] {
-  if (characters.length <= MAX_EXCERPT_LENGTH) return characters;
+  if (characters.length <= MAX_UNTRUNCATED_LENGTH) return characters;
   const matchIndex = characters.findIndex(({ isMatch }) => isMatch);
   let startIndex = Math.max(matchIndex - LEADING_CONTEXT_LENGTH, 0);
   while (startIndex > 0 && startIndex < matchIndex && characters[startIndex - 1]?.text !== ' ') {
     startIndex += 1;
   }
-  const endIndex = startIndex + MAX_EXCERPT_LENGTH;
+  const endIndex = startIndex + EXCERPT_LENGTH;
   return [
     ...(startIndex > 0 ? [ELLIPSIS] : []),
     ...characters.slice(startIndex, endIndex),
@@ -62,7 +63,7 @@ function mergeAdjacentSegments(segments: TextSegment[]): TextSegment[] {
 
 /**
  * Splits `text` at the occurrences of the normalized `terms`, as one line. Text longer than
- * `MAX_EXCERPT_LENGTH` is truncated around its first match.
+ * `MAX_UNTRUNCATED_LENGTH` is truncated around its first match.
  */
 export function highlightMatches(text: string, terms: string[]): TextSegment[] {
   const characters = text.normalize().replace(/\s+/g, ' ').match(CHARACTER) ?? [];

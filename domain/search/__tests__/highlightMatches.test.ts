@@ -27,6 +27,6 @@ it('truncates long text around its first match', () => {
   const text = `${'Keep this dry. '.repeat(20)}The passport is on top. ${'Heavy. '.repeat(20)}`;
 
   expect(formatHighlights(text, 'passport')).toBe(
-    '…Keep this dry. The [passport] is on top. Heavy. Heavy. Heavy. Heavy. Heavy. Heavy.…',
+    '…Keep this dry. The [passport] is on top. Heavy. Heavy.…',
   );
 });

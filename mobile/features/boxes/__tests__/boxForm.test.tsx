@@ -84,6 +84,15 @@ it('saves the last free box, then opens the Paywall instead of the next form', a
   expect(await readRecords('box')).toHaveLength(20);
 });
 
+it('saves a new box before it opens its label', async () => {
+  const { readRecords } = await openNewKitchenBox();
+
+  await pressButton('Save and print label');
+
+  expect(await screen.findByRole('heading', { name: /labels$/i })).toBeOnTheScreen();
+  expect(await readRecords('box')).toHaveLength(1);
+});
+
 it('selects a room that is added from the form', async () => {
   await openNewKitchenBox();
   await pressButton('Add room');

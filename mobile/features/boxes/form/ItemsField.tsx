@@ -47,7 +47,7 @@ export function ItemsField({ control, autoFocus }: ItemsFieldProps): ReactElemen
         isLabelHidden
         placeholder="Type an item or paste a list"
         multiline
-        numberOfLines={1}
+        numberOfLines={error === undefined ? 1 : 3}
         submitBehavior="submit"
         returnKeyType="next"
         autoFocus={autoFocus}

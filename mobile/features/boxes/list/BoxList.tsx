@@ -1,4 +1,4 @@
-import type { BoxDetails } from '@boxturtle/domain';
+import { listBoxRooms, type BoxDetails } from '@boxturtle/domain';
 import { FlashList } from '@shopify/flash-list';
 import union from 'lodash/union';
 import type { ReactElement } from 'react';
@@ -21,10 +21,14 @@ interface BoxListProps {
   filter: BoxFilter;
 }
 
+/** Points of off-screen rows to keep mounted; each of them renders again on every keystroke. */
+const DRAW_DISTANCE = 150;
+
 export function BoxList({ moveId, boxes, filter }: BoxListProps): ReactElement {
+  const { query, setQuery, room, setRoomId } = filter;
   const { items, resultQuery, loadNextPage } = useBoxListItems(moveId, boxes, filter);
   const { selectedIds, toggleId, selectIds, endSelection } = useSelection();
-  const roomId = filter.room?.id ?? null;
+  const roomId = room?.id ?? null;
   const listRef = useBoxListScroll(`${roomId}:${resultQuery}`, boxes.at(-1)?.number ?? 0);
   const selectedIdSet = selectedIds && new Set(selectedIds);
 
@@ -48,16 +52,17 @@ export function BoxList({ moveId, boxes, filter }: BoxListProps): ReactElement {
       <SearchField
         label="Search boxes"
         placeholder="Which box has the…"
-        value={filter.query}
-        onChangeText={filter.setQuery}
+        value={query}
+        onChangeText={setQuery}
         style={styles.searchField}
       />
-      <RoomFilter rooms={filter.rooms} selectedRoomId={roomId} onChange={filter.setRoomId} />
+      <RoomFilter rooms={listBoxRooms(boxes)} selectedRoomId={roomId} onChange={setRoomId} />
       <FlashList
         ref={listRef}
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
+        drawDistance={DRAW_DISTANCE}
         onEndReached={loadNextPage}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
@@ -75,8 +80,8 @@ export function BoxList({ moveId, boxes, filter }: BoxListProps): ReactElement {
           resultQuery === '' ? null : (
             <NoResultsMessage
               query={resultQuery}
-              roomName={filter.room?.name}
-              onRoomClear={() => filter.setRoomId(null)}
+              roomName={room?.name}
+              onRoomClear={() => setRoomId(null)}
             />
           )
         }

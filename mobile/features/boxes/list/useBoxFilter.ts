@@ -1,12 +1,10 @@
-import { listBoxRooms, type BoxDetails, type BoxRoom } from '@boxturtle/domain';
+import type { BoxDetails, BoxRoom } from '@boxturtle/domain';
 import { useState } from 'react';
 
 export interface BoxFilter {
   query: string;
   setQuery: (query: string) => void;
-  /** The rooms that have at least one box. */
-  rooms: BoxRoom[];
-  /** Undefined selects all rooms. */
+  /** Undefined selects all rooms, also after the selected room has lost its last box. */
   room: BoxRoom | undefined;
   setRoomId: (roomId: string | null) => void;
 }
@@ -14,6 +12,6 @@ export interface BoxFilter {
 export function useBoxFilter(boxes: BoxDetails[]): BoxFilter {
   const [query, setQuery] = useState('');
   const [roomId, setRoomId] = useState<string | null>(null);
-  const rooms = listBoxRooms(boxes);
-  return { query, setQuery, rooms, room: rooms.find(({ id }) => id === roomId), setRoomId };
+  const room = boxes.find((box) => box.roomId === roomId)?.room;
+  return { query, setQuery, room, setRoomId };
 }

@@ -2,6 +2,7 @@ import type { BoxDetails } from '@boxturtle/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import keyBy from 'lodash/keyBy';
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { SEARCH_PAGE_SIZE, searchBoxes, type BoxMatch } from '../../../repositories/boxSearch';
 import { createDatabaseQueryOptions } from '../../common/recordQueryOptions';
 import { useAccountStorage } from '../../common/useAccountStorage';
@@ -19,6 +20,21 @@ interface BoxListItems {
   /** The query that produced `items`; it lags `filter.query` while a search runs. */
   resultQuery: string;
   loadNextPage: () => void;
+}
+
+function buildRoomItems(boxes: BoxDetails[], roomId: string | null): BoxListItem[] {
+  return boxes
+    .filter((box) => roomId === null || box.roomId === roomId)
+    .map((box) => ({ key: box.id, box }));
+}
+
+/** Keys are indexes, so that a keystroke updates the mounted rows without reordering them. */
+function buildMatchItems(boxes: BoxDetails[], matches: BoxMatch[]): BoxListItem[] {
+  const boxesById = keyBy(boxes, 'id');
+  return matches.flatMap((match, index) => {
+    const box = boxesById[match.boxId];
+    return box ? [{ key: String(index), box, match }] : [];
+  });
 }
 
 /**
@@ -53,18 +69,12 @@ export function useBoxListItems(
     gcTime: 0,
   });
 
-  const loadNextPage = (): void => {
+  const loadNextPage = useLatestCallback(() => {
     if (result?.hasMore && !isPlaceholderData) setPage({ query, limit: limit * 2 });
-  };
-
-  if (!result?.query) {
-    const roomBoxes = boxes.filter((box) => roomId === null || box.roomId === roomId);
-    return { items: roomBoxes.map((box) => ({ key: box.id, box })), resultQuery: '', loadNextPage };
-  }
-  const boxesById = keyBy(boxes, 'id');
-  const items = result.matches.flatMap((match) => {
-    const box = boxesById[match.boxId];
-    return box ? [{ key: `${box.id}:${match.field}:${match.text}`, box, match }] : [];
   });
-  return { items, resultQuery: result.query, loadNextPage };
+
+  const items = result?.query
+    ? buildMatchItems(boxes, result.matches)
+    : buildRoomItems(boxes, roomId);
+  return { items, resultQuery: result?.query ?? '', loadNextPage };
 }
