@@ -67,6 +67,7 @@ export function BoxList({ moveId, boxes, filter }: BoxListProps): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.listContent}
         ListHeaderComponent={
           resultQuery === '' ? (
             <BoxListToolbar
@@ -98,4 +99,6 @@ export function BoxList({ moveId, boxes, filter }: BoxListProps): ReactElement {
 
 const styles = StyleSheet.create({
   searchField: { marginHorizontal: GUTTER, marginBottom: spacing.sm },
+  // Keeps the last row, which is the newest box, above the toast that confirms its save.
+  listContent: { paddingBottom: 64 },
 });
