@@ -1,13 +1,51 @@
 import { TextInput } from 'react-native';
 
-export function patchReactNativeWeb(): void {
-  // BottomSheetTextInput calls this on blur; react-native-web has it only under its former name.
+const STYLES = `
+  /* The app's text fields draw their own focus indicator. */
+  input:focus, textarea:focus { outline: none; }
+  /* A covered screen keeps its layout, as on a phone; at zero height FlashList mounts every row. */
+  [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
+`;
+const MAX_CLICK_DISTANCE_PX = 20;
+
+/** BottomSheetTextInput calls these two methods, which react-native-web lacks. */
+function addSheetInputMethods(): void {
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
   });
+  Object.assign(HTMLInputElement.prototype, {
+    getNativeScrollRef() {
+      return this;
+    },
+  });
+}
 
-  // The app's text fields draw their own focus indicator.
-  const style = document.createElement('style');
-  style.textContent = 'input:focus, textarea:focus { outline: none; }';
-  document.head.append(style);
+/** A browser scrolls the page to an input that receives focus while its sheet is sliding in. */
+function preventSheetFocusScroll(): void {
+  HTMLInputElement.prototype.focus = function (options) {
+    const preventScroll = this.closest('[role="dialog"]') !== null;
+    HTMLElement.prototype.focus.call(this, { preventScroll, ...options });
+  };
+}
+
+/** A mouse drag ends with a click event, which would open the row that it swiped. */
+function suppressClickAfterDrag(): void {
+  let pointerDownX = 0;
+  addEventListener('pointerdown', (event) => (pointerDownX = event.clientX), true);
+  addEventListener(
+    'click',
+    (event) => {
+      const isPointerClick = event.detail > 0;
+      const distance = Math.abs(event.clientX - pointerDownX);
+      if (isPointerClick && distance > MAX_CLICK_DISTANCE_PX) event.stopPropagation();
+    },
+    true,
+  );
+}
+
+export function patchReactNativeWeb(): void {
+  addSheetInputMethods();
+  preventSheetFocusScroll();
+  suppressClickAfterDrag();
+  document.head.append(Object.assign(document.createElement('style'), { textContent: STYLES }));
 }
