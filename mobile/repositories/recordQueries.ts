@@ -1,5 +1,6 @@
 import type { RecordByType, RecordType } from '@boxturtle/domain';
 import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+import sum from 'lodash/sum';
 import type { Database } from './database';
 import { convertRowToRecord } from './recordRows';
 import { records } from './schema';
@@ -56,4 +57,8 @@ export async function countRecordsByMove(
     .where(and(eq(records.recordType, recordType), eq(records.deleted, false)))
     .groupBy(records.moveId);
   return Object.fromEntries(rows.map((row) => [row.moveId, row.recordCount]));
+}
+
+export async function countRecords(database: Database, recordType: RecordType): Promise<number> {
+  return sum(Object.values(await countRecordsByMove(database, recordType)));
 }

@@ -6,7 +6,7 @@ import {
 } from '@boxturtle/domain';
 import isEqual from 'lodash/isEqual';
 import type { Database } from './database';
-import { findRecord } from './recordQueries';
+import { countRecords, findRecord } from './recordQueries';
 import { convertChangeToRow, convertRowToRecord } from './recordRows';
 import type { Transaction } from './recordStore';
 import { assertWritePermitted, type WritePermissions } from './writePermissions';
@@ -60,6 +60,21 @@ export class RecordWriter {
 
   async restoreRecord(recordType: RecordType, id: string): Promise<void> {
     await this.updateRecord(recordType, id, {});
+  }
+
+  /**
+   * Reverts a delete. The free limits apply only when the result would exceed `countBeforeDelete`,
+   * so a user who is over a limit after a lapse can still undo.
+   */
+  async restoreRecords(
+    recordType: RecordType,
+    ids: string[],
+    countBeforeDelete: number,
+  ): Promise<void> {
+    const restoredCount = (await countRecords(this.database, recordType)) + ids.length;
+    const isPremium = this.permissions.isPremium || restoredCount <= countBeforeDelete;
+    const writer = new RecordWriter(this.transaction, { ...this.permissions, isPremium }, this.now);
+    for (const id of ids) await writer.restoreRecord(recordType, id);
   }
 
   async getRecord<Type extends RecordType>(

@@ -1,4 +1,5 @@
 import type { RecordType } from '@boxturtle/domain';
+import { countRecords } from '../../repositories/recordQueries';
 import { useShowToast } from '../../shared/ui';
 import { useWrite, type WriteOperation } from './useWrite';
 
@@ -24,14 +25,15 @@ export function useDeleteRecords(
   recordType: RecordType,
 ): (ids: string[], message: string) => Promise<boolean> {
   const runUndoableWrite = useUndoableWrite();
-  return (ids, message) =>
-    runUndoableWrite({
+  return (ids, message) => {
+    let countBeforeDelete = 0;
+    return runUndoableWrite({
       message,
       apply: async (writer) => {
+        countBeforeDelete = await countRecords(writer.database, recordType);
         for (const id of ids) await writer.deleteRecord(recordType, id);
       },
-      revert: async (writer) => {
-        for (const id of ids) await writer.restoreRecord(recordType, id);
-      },
+      revert: (writer) => writer.restoreRecords(recordType, ids, countBeforeDelete),
     });
+  };
 }

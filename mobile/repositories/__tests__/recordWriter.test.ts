@@ -53,3 +53,23 @@ it('hides a failing transaction from a concurrent query', async () => {
 
   expect(query.value).toMatchObject([{ name: 'Maple Street' }]);
 });
+
+describe('restoreRecords without premium', () => {
+  async function restoreCost(liveCount, countBeforeDelete) {
+    const cost = [
+      buildCost({ id: 'deleted', deleted: true }),
+      ...Array.from({ length: liveCount }, () => buildCost()),
+    ];
+    const store = await openTestStore({ cost }, { isPremium: false, activeMoveId: MOVE_ID });
+    await store.runWrite((writer) => writer.restoreRecords('cost', ['deleted'], countBeforeDelete));
+    return store.readRecords('cost');
+  }
+
+  it('restores above the free limit when nothing was added since the delete', async () => {
+    expect(await restoreCost(14, 15)).toHaveLength(15);
+  });
+
+  it('applies the free limit when a record was added since the delete', async () => {
+    await expect(restoreCost(10, 10)).rejects.toMatchObject({ feature: 'costs' });
+  });
+});
