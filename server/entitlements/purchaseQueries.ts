@@ -1,7 +1,8 @@
 import type { EntitlementStatus, PurchaseProof } from '@boxturtle/domain';
-import { and, desc, eq, lte, or, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, lte, or, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/database';
 import { purchases } from '../database/schema';
+import { addMilliseconds, DAY_MS } from '../time';
 
 type Purchase = typeof purchases.$inferSelect;
 
@@ -71,13 +72,19 @@ export async function revokePurchase(
     );
 }
 
-export function listProofsVerifiedBefore(
+/** Returns the proofs that were last verified over a day ago, or before an expiry that has passed. */
+export function listStaleProofs(
   executor: QueryExecutor,
   userId: string,
-  cutoff: Date,
+  now: Date,
 ): Promise<PurchaseProof[]> {
+  const { verifiedAt, expiresAt } = purchases;
+  const isStale = or(
+    lte(verifiedAt, addMilliseconds(now, -DAY_MS)),
+    and(lt(verifiedAt, expiresAt), lte(expiresAt, now)),
+  );
   return executor
     .select({ store: purchases.store, purchaseToken: purchases.purchaseToken })
     .from(purchases)
-    .where(and(eq(purchases.userId, userId), lte(purchases.verifiedAt, cutoff)));
+    .where(and(eq(purchases.userId, userId), isStale));
 }

@@ -1,5 +1,5 @@
 import { setUpApi } from '../../__tests__/support/setUpApi';
-import { DAY_MS } from '../../time';
+import { DAY_MS, HOUR_MS } from '../../time';
 
 const PRODUCT_ID = 'boxturtle.premium.monthly';
 const APRIL = '2027-04-01T00:00:00.000Z';
@@ -113,5 +113,29 @@ describe('GET /entitlement', () => {
     const entitlement = await getEntitlement(client);
 
     expect(entitlement.premium).toBe(expectedPremium);
+  });
+
+  describe('for a purchase that expires within a day of its verification', () => {
+    beforeEach(async () => {
+      await postPurchase(client, buildValidResult('2027-03-01T13:00:00.000Z'));
+      api.advanceClock(2 * HOUR_MS);
+    });
+
+    it('detects the renewal', async () => {
+      verifyPurchase.mockResolvedValue(buildValidResult(APRIL));
+
+      const entitlement = await getEntitlement(client);
+
+      expect(entitlement).toMatchObject({ premium: true, expiresAt: APRIL });
+    });
+
+    it('verifies the expiry once', async () => {
+      verifyPurchase.mockClear().mockResolvedValue(INVALID_RESULT);
+
+      await getEntitlement(client);
+      await getEntitlement(client);
+
+      expect(verifyPurchase).toHaveBeenCalledTimes(1);
+    });
   });
 });
