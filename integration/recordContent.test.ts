@@ -48,7 +48,7 @@ describe('paging', () => {
 });
 
 describe('a rejected change', () => {
-  it.each([200_000, 3_000_000])('of %i bytes is reported and blocks no other', async (length) => {
+  it.each([300_000, 3_000_000])('of %i bytes is reported and blocks no other', async (length) => {
     const oversizedBox = { ...BOX, futureField: 'x'.repeat(length) };
 
     const [deviceA, deviceB] = await createSyncedPair({
@@ -64,7 +64,7 @@ describe('a rejected change', () => {
 
   it('is sent again after an edit', async () => {
     const [deviceA, deviceB] = await createSyncedPair({
-      box: [{ ...BOX, futureField: 'x'.repeat(200_000) }],
+      box: [{ ...BOX, futureField: 'x'.repeat(300_000) }],
     });
 
     await updateBox(deviceA, { futureField: 'short' });

@@ -7,6 +7,10 @@ export interface Change extends RecordMetadata {
   data: Record<string, unknown>;
 }
 
+export function getRecordKey({ recordType, id }: { recordType: string; id: string }): string {
+  return `${recordType}:${id}`;
+}
+
 type Version = Pick<Change, 'updatedAt' | 'deleted' | 'data'>;
 
 /**

@@ -1,17 +1,12 @@
-import type { Change } from '@boxturtle/domain';
+import type { Change, RejectionReason } from '@boxturtle/domain';
 import { and, count, eq, gte, isNull } from 'drizzle-orm';
 import type { Database } from './database';
 import { records } from './schema';
 import { listUntransferredPhotos } from './syncPhotos';
 import { CHANGE_COLUMNS, REJECTION_JOIN_CONDITION } from './syncPush';
-import {
-  photoTransfers,
-  quarantinedChanges,
-  rejectedChanges,
-  type RejectionReason,
-} from './syncSchema';
+import { photoTransfers, quarantinedChanges, rejectedChanges } from './syncSchema';
 
-export interface RejectedRecord extends Change {
+interface RejectedRecord extends Change {
   reason: RejectionReason;
 }
 

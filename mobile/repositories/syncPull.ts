@@ -1,4 +1,4 @@
-import { isNewerVersion, isValidChange, type Change } from '@boxturtle/domain';
+import { getRecordKey, isNewerVersion, isValidChange, type Change } from '@boxturtle/domain';
 import { sql } from 'drizzle-orm';
 import chunk from 'lodash/chunk';
 import partition from 'lodash/partition';
@@ -10,10 +10,6 @@ import { CHANGE_COLUMNS } from './syncPush';
 import { quarantinedChanges } from './syncSchema';
 
 const QUARANTINE_BATCH_SIZE = 500;
-
-export function getRecordKey({ recordType, id }: { recordType: string; id: string }): string {
-  return `${recordType}:${id}`;
-}
 
 async function selectNewerChanges(database: Database, changes: Change[]): Promise<Change[]> {
   const keys = changes.map(({ recordType, id }) => [recordType, id]);

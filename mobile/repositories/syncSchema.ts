@@ -1,9 +1,7 @@
-import type { RecordType } from '@boxturtle/domain';
+import type { RecordType, RejectionReason } from '@boxturtle/domain';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 // These tables are device-local. An insert replaces the row that has the same key.
-
-export type RejectionReason = 'accountFull' | 'tooLarge' | 'invalid';
 
 /** Versions that the server refused. The record stays pending; an edit makes the row obsolete. */
 export const rejectedChanges = sqliteTable('rejected_changes', {

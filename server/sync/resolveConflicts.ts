@@ -1,4 +1,4 @@
-import { isNewerVersion, type Change, type RejectedChange } from '@boxturtle/domain';
+import { getRecordKey, isNewerVersion, type Change, type RejectedChange } from '@boxturtle/domain';
 import type { StoredRecord } from './recordQueries';
 
 export interface ConflictResolution {
@@ -10,12 +10,6 @@ export interface ConflictResolution {
   winningRecords: StoredRecord[];
   /** Stored records that equal the pushed change, as after a retry. */
   identicalRecords: StoredRecord[];
-}
-
-const STORAGE_LIMIT_REASON = 'Your account is full, so this stays on this device only.';
-
-function getRecordKey({ recordType, id }: Change): string {
-  return `${recordType}:${id}`;
 }
 
 export function createEmptyResolution(): ConflictResolution {
@@ -60,7 +54,8 @@ export function resolveConflicts(
       resolution.newRecordCount += 1;
     } else {
       const { recordType, id } = change;
-      resolution.rejectedChanges.push({ recordType, id, reason: STORAGE_LIMIT_REASON });
+      const message = 'the account has reached its record limit';
+      resolution.rejectedChanges.push({ recordType, id, reason: 'accountFull', message });
     }
   }
   return resolution;

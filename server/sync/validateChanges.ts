@@ -5,6 +5,7 @@ import {
   type Change,
   type RecordType,
   type RejectedChange,
+  type RejectionReason,
 } from '@boxturtle/domain';
 import partition from 'lodash/partition';
 import { isJsonObject } from '../http/parseBody';
@@ -30,10 +31,11 @@ function exceedsDepth(value: unknown, maxDepth: number): boolean {
 
 function validateChange(candidate: unknown): Change | RejectedChange {
   const { recordType, id, updatedAt, deleted, data } = isJsonObject(candidate) ? candidate : {};
-  const rejectChange = (reason: string): RejectedChange => ({
+  const rejectChange = (message: string, reason: RejectionReason = 'invalid'): RejectedChange => ({
     recordType: typeof recordType === 'string' ? recordType : '',
     id: typeof id === 'string' ? id : '',
     reason,
+    message,
   });
 
   if (!isRecordType(recordType)) return rejectChange('recordType is unknown');
@@ -45,7 +47,7 @@ function validateChange(candidate: unknown): Change | RejectedChange {
     return rejectChange(`data must be nested at most ${MAX_DATA_DEPTH} levels deep`);
   }
   if (Buffer.byteLength(JSON.stringify(data)) > MAX_RECORD_DATA_BYTES) {
-    return rejectChange(`data must be at most ${MAX_RECORD_DATA_BYTES} bytes`);
+    return rejectChange(`data must be at most ${MAX_RECORD_DATA_BYTES} bytes`, 'tooLarge');
   }
   return { recordType, id, updatedAt, deleted, data };
 }

@@ -1,8 +1,7 @@
-import { formatCount, type Change, type RecordType } from '@boxturtle/domain';
+import { formatCount, type Change, type RecordType, type RejectionReason } from '@boxturtle/domain';
 import sumBy from 'lodash/sumBy';
 import truncate from 'lodash/truncate';
 import type { SyncBacklog } from '../../repositories/syncBacklog';
-import type { RejectionReason } from '../../repositories/syncSchema';
 import type { SyncFailure } from '../../services/sync/syncStatus';
 
 export const FAILURE_MESSAGES: Record<SyncFailure, string> = {

@@ -1,14 +1,14 @@
-import type { Change, SyncResponse } from '@boxturtle/domain';
+import {
+  getRecordKey,
+  type Change,
+  type RejectionReason,
+  type SyncResponse,
+} from '@boxturtle/domain';
 import type { RecordStore } from '../../repositories/recordStore';
-import { applyRemoteChanges, getRecordKey } from '../../repositories/syncPull';
+import { applyRemoteChanges } from '../../repositories/syncPull';
 import { acknowledgeChanges, saveRejections } from '../../repositories/syncPush';
-import type { Rejection, RejectionReason } from '../../repositories/syncSchema';
+import type { Rejection } from '../../repositories/syncSchema';
 import type { PushPage } from './readPushPage';
-
-function classifyReason(serverReason: string): RejectionReason {
-  if (serverReason.includes('account is full')) return 'accountFull';
-  return serverReason.endsWith('bytes') ? 'tooLarge' : 'invalid';
-}
 
 function createRejection(change: Change, reason: RejectionReason): Rejection {
   return { recordType: change.recordType, id: change.id, updatedAt: change.updatedAt, reason };
@@ -21,7 +21,7 @@ export async function applySyncResponse(
   response: SyncResponse,
 ): Promise<void> {
   const reasonsByKey = new Map(
-    response.rejectedChanges.map((change) => [getRecordKey(change), classifyReason(change.reason)]),
+    response.rejectedChanges.map((change) => [getRecordKey(change), change.reason]),
   );
   const acceptedChanges: Change[] = [];
   const rejections = page.oversizedChanges.map((change) => createRejection(change, 'tooLarge'));

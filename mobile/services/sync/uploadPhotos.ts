@@ -1,6 +1,6 @@
-import { MAX_PHOTO_BYTES, type ApiErrorCode } from '@boxturtle/domain';
+import { MAX_PHOTO_BYTES, type ApiErrorCode, type RejectionReason } from '@boxturtle/domain';
 import { savePhotoTransfer } from '../../repositories/syncPhotos';
-import type { PhotoTransfer, RejectionReason } from '../../repositories/syncSchema';
+import type { PhotoTransfer } from '../../repositories/syncSchema';
 import { unwrapResult } from '../api/apiResult';
 import type { SyncContext } from './syncContext';
 

@@ -108,7 +108,7 @@ describe('Settings', () => {
   });
 
   it('names a rejected change', async () => {
-    const rejectedChanges = [{ recordType: 'box', id: BOX.id, reason: 'recordType is unknown' }];
+    const rejectedChanges = [{ recordType: 'box', id: BOX.id, reason: 'invalid' }];
     const syncResponse = { body: { ...buildPullResponse({}).body, rejectedChanges } };
 
     await renderSettings({ records: { box: [BOX] }, syncResponse });
