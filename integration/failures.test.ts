@@ -1,5 +1,10 @@
 import { createBackup, terminateConnections } from '../dev/server/databaseFaults';
-import { dropNextRequest, dropNextResponse, runDuringNextRequest } from './support/faults';
+import {
+  dropNextRequest,
+  dropNextResponse,
+  runBeforeNextRequest,
+  runDuringNextRequest,
+} from './support/faults';
 import { addPhoto, BOX, buildBoxes, getSyncStatus, updateBox } from './support/records';
 import { setUpDevices, syncInOrder } from './support/setUpDevices';
 
@@ -126,6 +131,22 @@ describe('a server restored from an older backup', () => {
     const newDevice = await addDevice(deviceA);
     expect(await newDevice.readRecords('box')).toMatchObject([{ notes: 'after the backup' }]);
     expect(await newDevice.app.photoStorage.listPhotoIds()).toEqual(['photo-1']);
+  });
+
+  it('gets a photo again when only its upload was lost', async () => {
+    const [deviceA] = await createSyncedPair({ box: [BOX] });
+    await addPhoto(deviceA, 'photo-1');
+    let backup;
+    runBeforeNextRequest(deviceA, 'uploadPhoto', async () => {
+      backup = await createBackup(getServer().databaseUrl);
+    });
+    await deviceA.syncAll();
+
+    await backup.restore();
+    await deviceA.restartApp();
+    await deviceA.syncAll();
+
+    expect(await (await addDevice(deviceA)).app.photoStorage.listPhotoIds()).toEqual(['photo-1']);
   });
 
   it('converges when another device has reused the lost version numbers', async () => {

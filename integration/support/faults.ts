@@ -4,7 +4,7 @@ export const UNREACHABLE_RESULT = {
 };
 
 /** Replaces the next call of a transport method; `interceptor` receives a function that sends it. */
-export function interceptNextRequest(device, methodName, interceptor) {
+function interceptNextRequest(device, methodName, interceptor) {
   const { transport } = device.app;
   const sendRequest = Object.getPrototypeOf(transport)[methodName].bind(transport);
   jest
@@ -20,6 +20,13 @@ export function dropNextResponse(device, methodName = 'syncChanges') {
   interceptNextRequest(device, methodName, async (sendRequest) => {
     await sendRequest();
     return UNREACHABLE_RESULT;
+  });
+}
+
+export function runBeforeNextRequest(device, methodName, operation) {
+  interceptNextRequest(device, methodName, async (sendRequest) => {
+    await operation();
+    return sendRequest();
   });
 }
 

@@ -1,11 +1,12 @@
 import type { RecordType } from '@boxturtle/domain';
-import { and, eq, exists, inArray, isNotNull, isNull, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, isNotNull, isNull, not, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { Database } from './database';
+import { matchAnyValue } from './matchAnyValue';
 import { records } from './schema';
 import { photoTransfers, type PhotoTransfer } from './syncSchema';
 
-export interface UntransferredPhoto {
+interface UntransferredPhoto {
   photoId: string;
   /** True until the server has the `boxPhoto` record. */
   isRecordPending: boolean;
@@ -13,20 +14,20 @@ export interface UntransferredPhoto {
 
 const parents = alias(records, 'parents');
 
-/** Tests whether the box or the move of a `boxPhoto` row of `records` has `flag` set. */
-function hasFlaggedParent(database: Database, flag: 'deleted' | 'pending'): SQL {
+/** Tests whether the box or the move of a `boxPhoto` row of `records` is deleted. */
+function hasDeletedParent(database: Database): SQL {
   function matchParent(recordType: RecordType, id: SQL): SQL {
     const condition = and(
       eq(parents.recordType, recordType),
       eq(parents.id, id),
-      eq(parents[flag], true),
+      eq(parents.deleted, true),
     );
     return exists(database.select({ id: parents.id }).from(parents).where(condition));
   }
 
-  const hasFlaggedBox = matchParent('box', sql`${records.data} ->> 'boxId'`);
-  const hasFlaggedMove = matchParent('move', sql`${records.moveId}`);
-  return sql`(${hasFlaggedBox} OR ${hasFlaggedMove})`;
+  const hasDeletedBox = matchParent('box', sql`${records.data} ->> 'boxId'`);
+  const hasDeletedMove = matchParent('move', sql`${records.moveId}`);
+  return sql`(${hasDeletedBox} OR ${hasDeletedMove})`;
 }
 
 /** Leaves out deleted photos and the photos of a deleted box or move. */
@@ -40,9 +41,17 @@ export function listUntransferredPhotos(database: Database): Promise<Untransferr
         eq(records.recordType, 'boxPhoto'),
         eq(records.deleted, false),
         isNull(photoTransfers.photoId),
-        not(hasFlaggedParent(database, 'deleted')),
+        not(hasDeletedParent(database)),
       ),
     );
+}
+
+export async function listTransferredPhotoIds(database: Database): Promise<string[]> {
+  const rows = await database
+    .select({ photoId: photoTransfers.photoId })
+    .from(photoTransfers)
+    .where(isNotNull(photoTransfers.cloudAssetId));
+  return rows.map((row) => row.photoId);
 }
 
 export async function savePhotoTransfer(
@@ -57,8 +66,7 @@ export async function clearIncompletePhotoTransfers(
   database: Database,
   storedPhotoIds: string[],
 ): Promise<void> {
-  const isFileMissing = sql`${photoTransfers.photoId} NOT IN
-    (SELECT value FROM json_each(${JSON.stringify(storedPhotoIds)}))`;
+  const isFileMissing = not(matchAnyValue(photoTransfers.photoId, storedPhotoIds));
   await database
     .delete(photoTransfers)
     .where(or(isNotNull(photoTransfers.rejectionReason), isFileMissing));
@@ -68,11 +76,6 @@ export async function clearPhotoTransfers(database: Database): Promise<void> {
   await database.delete(photoTransfers);
 }
 
-/** Queues again the photos of each box and move that has a pending change. */
-export async function clearPendingParentTransfers(database: Database): Promise<void> {
-  const photoIds = database
-    .select({ id: records.id })
-    .from(records)
-    .where(and(eq(records.recordType, 'boxPhoto'), hasFlaggedParent(database, 'pending')));
-  await database.delete(photoTransfers).where(inArray(photoTransfers.photoId, photoIds));
+export async function deletePhotoTransfers(database: Database, photoIds: string[]): Promise<void> {
+  await database.delete(photoTransfers).where(matchAnyValue(photoTransfers.photoId, photoIds));
 }

@@ -40,6 +40,14 @@ export function savePhoto(context: ServerContext, key: PhotoKey, content: Buffer
   });
 }
 
+export async function listPhotoIds(executor: QueryExecutor, userId: string): Promise<string[]> {
+  const rows = await executor
+    .select({ id: photos.id })
+    .from(photos)
+    .where(eq(photos.userId, userId));
+  return rows.map((row) => row.id);
+}
+
 export async function findPhoto(
   executor: QueryExecutor,
   key: PhotoKey,

@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { ApiError } from '../http/apiError';
 import type { ServerContext } from '../serverContext';
 import { isRecordId, RECORD_ID_MESSAGE } from '../sync/recordId';
-import { findPhoto, savePhoto, type PhotoKey } from './photoQueries';
+import { findPhoto, listPhotoIds, savePhoto, type PhotoKey } from './photoQueries';
 
 interface PhotoRoute {
   Params: { id: string };
@@ -27,6 +27,10 @@ export function registerPhotoRoutes(scope: FastifyInstance, context: ServerConte
   scope.addContentTypeParser(JPEG_MEDIA_TYPE, { parseAs: 'buffer' }, (_request, body, done) =>
     done(null, body),
   );
+
+  scope.get('/photos', async ({ session }) => ({
+    ids: await listPhotoIds(context.database, session.userId),
+  }));
 
   scope.put<PhotoRoute>('/photos/:id', { bodyLimit: MAX_PHOTO_BYTES }, async (request) => {
     const key = getPhotoKey(request);

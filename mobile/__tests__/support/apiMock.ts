@@ -29,6 +29,7 @@ const DEFAULT_RESPONSES = {
   'DELETE /auth/token': { status: 204 },
   'DELETE /account': { status: 204 },
   'POST /sync': buildPullResponse({}),
+  'GET /photos': { body: { ids: [] } },
   'PUT /photos/:id': { body: {} },
   'GET /photos/:id': { status: 404 },
   'GET /entitlement': { body: { premium: false, productId: null, expiresAt: null } },

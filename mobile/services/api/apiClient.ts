@@ -55,6 +55,10 @@ export class ApiClient {
     return this.sendAuthorizedRequest({ method: 'POST', url: '/sync', data: request });
   }
 
+  listPhotos(): Promise<ApiResult<{ ids: string[] }>> {
+    return this.sendAuthorizedRequest({ method: 'GET', url: '/photos' });
+  }
+
   uploadPhoto(photoId: string, jpegBytes: Uint8Array): Promise<ApiResult<{ id: string }>> {
     return this.sendAuthorizedRequest({
       method: 'PUT',

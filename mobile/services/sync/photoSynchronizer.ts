@@ -2,6 +2,7 @@ import partition from 'lodash/partition';
 import { listUntransferredPhotos } from '../../repositories/syncPhotos';
 import { calculateRetryDelay } from './calculateRetryDelay';
 import { downloadPhoto } from './downloadPhoto';
+import { requeueLostUploads } from './requeueLostUploads';
 import type { SyncContext } from './syncContext';
 import { uploadPhotos } from './uploadPhotos';
 
@@ -17,10 +18,12 @@ interface PhotoListeners {
 }
 
 const MAX_DOWNLOAD_DELAY_MS = 30 * 60_000;
+const RECONCILIATION_INTERVAL_MS = 60 * 60_000;
 
 export class PhotoSynchronizer {
   /** The photos that the server did not have, by id. */
   private readonly downloadRetries = new Map<string, { failureCount: number; retryTime: number }>();
+  private nextReconciliationTime = 0;
 
   constructor(
     private readonly context: SyncContext,
@@ -29,6 +32,11 @@ export class PhotoSynchronizer {
 
   /** Uploads the photos whose file is on this device, then downloads the others. */
   async transferPhotos(): Promise<void> {
+    if (Date.now() >= this.nextReconciliationTime) {
+      await requeueLostUploads(this.context);
+      this.nextReconciliationTime = Date.now() + RECONCILIATION_INTERVAL_MS;
+    }
+
     const photos = await this.context.recordStore.runQuery(listUntransferredPhotos);
     const photoIds = photos.filter((photo) => !photo.isRecordPending).map((photo) => photo.photoId);
     if (photoIds.length === 0) return;
@@ -42,7 +50,8 @@ export class PhotoSynchronizer {
     await this.downloadPhotos(downloadIds.filter((photoId) => this.isDownloadDue(photoId)));
   }
 
-  resetRetryDelays(): void {
+  resetDelays(): void {
+    this.nextReconciliationTime = 0;
     this.downloadRetries.clear();
   }
 

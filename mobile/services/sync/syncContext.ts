@@ -3,7 +3,10 @@ import type { ApiClient } from '../api/apiClient';
 import type { PhotoStorage } from '../photos/photoStorage';
 import type { Setting, SettingsStore } from '../settings/settingsStore';
 
-export type SyncTransport = Pick<ApiClient, 'syncChanges' | 'uploadPhoto' | 'downloadPhoto'>;
+type SyncTransport = Pick<
+  ApiClient,
+  'syncChanges' | 'listPhotos' | 'uploadPhoto' | 'downloadPhoto'
+>;
 
 /** One account's storage, and a transport that is authorized as that account. */
 export interface SyncContext {

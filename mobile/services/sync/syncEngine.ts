@@ -69,7 +69,7 @@ export class SyncEngine {
   /** For "Sync now": also retries skipped items. Resolves without waiting for the photos. */
   async retryAll(): Promise<void> {
     this.shouldRequeueSkippedItems = true;
-    this.photoSynchronizer.resetRetryDelays();
+    this.photoSynchronizer.resetDelays();
     this.resetBackoff();
     await this.recordJob.runNow();
   }

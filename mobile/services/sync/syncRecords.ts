@@ -1,7 +1,8 @@
+import { clearPhotoTransfers } from '../../repositories/syncPhotos';
+import { markAllRecordsPending } from '../../repositories/syncPush';
 import { ApiFailureError, unwrapResult } from '../api/apiResult';
 import { applySyncResponse } from './applySyncResponse';
 import { readPushPage } from './readPushPage';
-import { requeueUnconfirmedItems } from './requeueUnconfirmedItems';
 import { getCursorSetting, getLastSyncedAtSetting, type SyncContext } from './syncContext';
 
 function isCursorError(error: unknown): boolean {
@@ -9,10 +10,18 @@ function isCursorError(error: unknown): boolean {
   return error.failure.kind === 'rejected' && error.failure.code === 'cursor_invalid';
 }
 
+function requeueAllItems({ recordStore }: SyncContext): Promise<void> {
+  return recordStore.runTransaction(async ({ database }) => {
+    await markAllRecordsPending(database);
+    await clearPhotoTransfers(database);
+  });
+}
+
 async function exchangePages(context: SyncContext): Promise<void> {
   const { transport, recordStore, settingsStore, storageName } = context;
   const cursorSetting = getCursorSetting(storageName);
-  await requeueUnconfirmedItems(context);
+  // Without a cursor, the server may lack anything that it once acknowledged.
+  if (settingsStore.getValue(cursorSetting) === null) await requeueAllItems(context);
 
   let hasMore = true;
   while (hasMore) {

@@ -13,6 +13,7 @@ describe('bearer token', () => {
     'DELETE /auth/token',
     'DELETE /account',
     'POST /sync',
+    'GET /photos',
     'PUT /photos/photo-1',
     'GET /photos/photo-1',
     'POST /entitlement',

@@ -29,6 +29,15 @@ it('serves the uploaded bytes as an uncacheable JPEG', async () => {
   });
 });
 
+it('lists only the photos of the requesting user', async () => {
+  await client.sendRequest('PUT /photos/photo-1', buildJpeg());
+  await (await api.signIn()).sendRequest('PUT /photos/photo-2', buildJpeg());
+
+  const response = await client.sendRequest('GET /photos');
+
+  expect(response.body).toEqual({ ids: ['photo-1'] });
+});
+
 it('does not serve the photo of another user', async () => {
   await (await api.signIn()).sendRequest('PUT /photos/photo-1', buildJpeg());
 
