@@ -2,6 +2,7 @@ import type { RecordByType, RecordType } from '@boxturtle/domain';
 import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 import sum from 'lodash/sum';
 import type { Database } from './database';
+import { matchAnyValue } from './matchAnyValue';
 import { convertRowToRecord } from './recordRows';
 import { records } from './schema';
 
@@ -44,6 +45,15 @@ export async function findRecord<Type extends RecordType>(
 ): Promise<RecordByType[Type] | undefined> {
   const [record] = await selectRecords(database, recordType, eq(records.id, id));
   return record;
+}
+
+/** Also returns deleted records. */
+export function findRecords<Type extends RecordType>(
+  database: Database,
+  recordType: Type,
+  ids: string[],
+): Promise<RecordByType[Type][]> {
+  return selectRecords(database, recordType, matchAnyValue(records.id, ids));
 }
 
 /** Reads only the index. A move without such records has no key in the result. */

@@ -2,7 +2,8 @@ import { buildIndexText, type Box, type Room } from '@boxturtle/domain';
 import { sql } from 'drizzle-orm';
 import uniq from 'lodash/uniq';
 import type { Database } from './database';
-import { listRecords } from './recordQueries';
+import { matchAnyValue } from './matchAnyValue';
+import { findRecords } from './recordQueries';
 import { convertRowToRecord } from './recordRows';
 import type { RecordRow } from './schema';
 
@@ -33,15 +34,13 @@ function listEntries(box: Box, roomIndexText: string): SearchEntry[] {
 }
 
 async function deleteBoxEntries(database: Database, boxes: Box[]): Promise<void> {
-  const boxIds = JSON.stringify(boxes.map((box) => box.id));
-  await database.run(
-    sql`DELETE FROM search_entries WHERE box_id IN (SELECT value FROM json_each(${boxIds}))`,
-  );
+  const boxIds = boxes.map((box) => box.id);
+  await database.run(sql`DELETE FROM search_entries WHERE ${matchAnyValue(sql`box_id`, boxIds)}`);
 }
 
 /** A box whose room has not arrived gets its room's text later, from `updateRoomEntries`. */
 async function insertBoxEntries(database: Database, boxes: Box[]): Promise<void> {
-  const rooms = await listRecords(database, 'room', { includeDeleted: true });
+  const rooms = await findRecords(database, 'room', uniq(boxes.map((box) => box.roomId)));
   const textsByRoomId = new Map(rooms.map((room) => [room.id, buildColumnText(room.name)]));
   const entries = boxes.flatMap((box) => {
     const { id: boxId, number, moveId, roomId } = box;
