@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { Text, type TextProps } from './Text';
 
@@ -17,9 +17,13 @@ export function SectionLabel({ style, ...props }: TextProps): ReactElement {
 
 /** An inline validation message. Renders nothing without `message`. */
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="detail" color="danger">
+    <Text role="alert" variant="detail" color="danger">
       {message}
     </Text>
   );

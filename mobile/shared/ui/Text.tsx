@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  PixelRatio,
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import {
   FONT_FAMILIES,
   TEXT_STYLES,
@@ -44,20 +49,36 @@ export function Text({
   color = 'onSurface',
   align,
   isTabular = false,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps): ReactElement {
   const textStyle = TEXT_STYLES[variant];
+  const maxFontScale =
+    maxFontSizeMultiplier ?? Math.max(MAX_SCALED_FONT_SIZE / textStyle.fontSize, 1);
+  const fontScale = props.allowFontScaling === false ? 1 : PixelRatio.getFontScale();
+  // Android scales lineHeight beyond maxFontSizeMultiplier. With adjustsFontSizeToFit, iOS selects
+  // the minimum font size whenever rounding makes the frame shorter than lineHeight.
+  const hasIntrinsicLineHeight = props.adjustsFontSizeToFit || fontScale > maxFontScale;
   return (
     <Span
-      maxFontSizeMultiplier={Math.max(MAX_SCALED_FONT_SIZE / textStyle.fontSize, 1)}
+      maxFontSizeMultiplier={maxFontScale}
+      // React Native maps aria-live on a View, but not on a Text.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...props}
       color={color}
-      style={[textStyle, align && { textAlign: align }, isTabular && styles.tabular, style]}
+      style={[
+        textStyle,
+        align && { textAlign: align },
+        isTabular && styles.tabular,
+        style,
+        hasIntrinsicLineHeight && styles.intrinsicLineHeight,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
+  intrinsicLineHeight: { lineHeight: undefined },
 });
