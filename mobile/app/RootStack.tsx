@@ -34,6 +34,9 @@ import { HomeTabs } from './HomeTabs';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+// On iOS 26 the back gesture defaults to the full width, where it competes with SwipeRow.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 // Not presentation: 'modal', because a native modal would cover sheets and toasts.
 const FORM_OPTIONS = { animation: 'slide_from_bottom', animationDuration: 220 } as const;
 
@@ -49,7 +52,7 @@ function renderLayout({ children }: PropsWithChildren): ReactElement {
 export function RootStack(): ReactElement {
   const hasMove = useMoveSelection().currentMove !== undefined;
   return (
-    <Stack.Navigator layout={renderLayout} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator layout={renderLayout} screenOptions={SCREEN_OPTIONS}>
       {hasMove ? (
         <>
           <Stack.Screen name="Home" component={HomeTabs} />
@@ -91,7 +94,12 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="SignIn" component={SignInScreen} options={FORM_OPTIONS} />
         <Stack.Screen name="Terms" component={TermsScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
-        <Stack.Screen name="NewMove" component={NewMoveScreen} />
+        {/* The back gesture would close the whole form instead of showing its previous step. */}
+        <Stack.Screen
+          name="NewMove"
+          component={NewMoveScreen}
+          options={{ gestureEnabled: false }}
+        />
       </Stack.Group>
     </Stack.Navigator>
   );
