@@ -1,5 +1,5 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -10,6 +10,7 @@ import { ToastProvider } from '../shared/ui';
 import { AppearanceProvider } from './AppearanceProvider';
 import { DataProviders } from './DataProviders';
 import { ErrorScreen } from './ErrorScreen';
+import { createLinkingOptions } from './linking';
 import { Navigation } from './Navigation';
 import { StartupProvider } from './StartupProvider';
 
@@ -20,6 +21,7 @@ export function App({
   services,
   children,
 }: PropsWithChildren<{ services: Services }>): ReactElement {
+  const [linking] = useState(createLinkingOptions);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -31,7 +33,7 @@ export function App({
                   <ErrorBoundary FallbackComponent={ErrorScreen}>
                     <ToastProvider>
                       <DataProviders>
-                        <Navigation>{children}</Navigation>
+                        <Navigation linking={linking}>{children}</Navigation>
                       </DataProviders>
                     </ToastProvider>
                   </ErrorBoundary>

@@ -7,12 +7,10 @@ import { CostListScreen } from '../features/costs/list/CostListScreen';
 import { EssentialsScreen } from '../features/essentials/EssentialsScreen';
 import { MoreScreen } from '../features/more/MoreScreen';
 import { TabBar } from './TabBar';
-import { useNotificationLinks } from './useNotificationLinks';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function HomeTabs(): ReactElement {
-  useNotificationLinks();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Checklist" component={ChecklistScreen} />

@@ -31,6 +31,7 @@ export * from './Section';
 export * from './SegmentedControl';
 export * from './SelectionBar';
 export * from './Sheet';
+export * from './SheetProvider';
 export * from './SwipeRow';
 export * from './SwitchRow';
 export * from './Tag';
