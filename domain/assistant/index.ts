@@ -1,4 +1,4 @@
 export * from './assistantRequest';
 export * from './chatMessage';
 export * from './starterQuestions';
-export * from './splitAnswer';
+export * from './parseAnswer';

@@ -1,10 +1,10 @@
-import { splitAnswer } from '@boxturtle/domain';
+import { parseAnswer, type AnswerBlock } from '@boxturtle/domain';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { Mascot } from '../../shared/artwork/Mascot';
 import { createThemedStyles, radii, spacing } from '../../shared/theme';
-import { ColorDot, Text } from '../../shared/ui';
+import { ColorDot, NumberedItem, Text } from '../../shared/ui';
 import { QuestionSuggestions, type AskProps } from './QuestionSuggestions';
 
 const MASCOT_WIDTH = 40;
@@ -20,7 +20,9 @@ function MascotBubble({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <Mascot width={MASCOT_WIDTH} />
+      <View>
+        <Mascot width={MASCOT_WIDTH} />
+      </View>
       <View style={styles.bubble}>{children}</View>
     </View>
   );
@@ -45,13 +47,31 @@ export function TypingIndicator(): ReactElement {
   );
 }
 
+function AnswerText({ block }: { block: AnswerBlock }): ReactElement {
+  if (block.type === 'paragraph') return <Text selectable>{block.text}</Text>;
+  return (
+    <NumberedItem number={block.number}>
+      <Text selectable weight="medium">
+        {block.text}
+      </Text>
+      {block.caption !== undefined && (
+        <Text variant="caption" color="onSurfaceVariant">
+          {block.caption}
+        </Text>
+      )}
+    </NumberedItem>
+  );
+}
+
 export function AnswerBubble({ text, ...askProps }: AskProps & { text: string }): ReactElement {
   const styles = useStyles();
-  const { body, relatedQuestions } = splitAnswer(text);
+  const { blocks, relatedQuestions } = parseAnswer(text);
   return (
     <View>
       <MascotBubble>
-        <Text selectable>{body}</Text>
+        {blocks.map((block, index) => (
+          <AnswerText key={index} block={block} />
+        ))}
       </MascotBubble>
       {relatedQuestions.length > 0 && (
         <View style={styles.suggestions}>
@@ -71,6 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   bubble: {
     flexShrink: 1,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.panel,

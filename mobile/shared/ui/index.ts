@@ -19,6 +19,7 @@ export * from './IconButton';
 export * from './IconTile';
 export * from './ListRow';
 export * from './MessageView';
+export * from './NumberedItem';
 export * from './ProgressCard';
 export * from './ProgressMeter';
 export * from './RadioRow';

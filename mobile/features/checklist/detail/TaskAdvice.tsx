@@ -2,7 +2,7 @@ import type { TaskTemplate } from '@boxturtle/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii, spacing } from '../../../shared/theme';
-import { Section, SectionLabel, Text } from '../../../shared/ui';
+import { NumberedItem, Section, SectionLabel, Text } from '../../../shared/ui';
 
 export function TaskAdvice({ why, tips }: Pick<TaskTemplate, 'why' | 'tips'>): ReactElement {
   const styles = useStyles();
@@ -16,16 +16,9 @@ export function TaskAdvice({ why, tips }: Pick<TaskTemplate, 'why' | 'tips'>): R
       </View>
       <Section label="Tips">
         {tips.map((tip, index) => (
-          <View key={tip} style={styles.tip}>
-            <View style={styles.tipNumber}>
-              <Text variant="small" weight="semibold" color="accent">
-                {index + 1}
-              </Text>
-            </View>
-            <Text selectable style={styles.tipText}>
-              {tip}
-            </Text>
-          </View>
+          <NumberedItem key={tip} number={index + 1}>
+            <Text selectable>{tip}</Text>
+          </NumberedItem>
         ))}
       </Section>
     </>
@@ -39,14 +32,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.panel,
     backgroundColor: colors.accentContainer,
   },
-  tip: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  tipNumber: {
-    minWidth: 24,
-    minHeight: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.tag,
-    backgroundColor: colors.accentContainer,
-  },
-  tipText: { flex: 1 },
 }));
