@@ -35,12 +35,12 @@ it('returns the answer of the assistant', async () => {
   expect(result.data.text).toMatch(/tip/i);
 });
 
-it('reports a refused request as permanent, with its code', async () => {
+it('reports a refused request with its code', async () => {
   const client = await createSignedInClient();
 
   const { failure } = await client.askAssistant(QUESTION);
 
-  expect(failure).toEqual({ kind: 'rejected', isTemporary: false, code: 'premium_required' });
+  expect(failure).toEqual({ kind: 'rejected', code: 'premium_required' });
 });
 
 it('reports a rate limit with the instant of its reset', async () => {
@@ -53,7 +53,7 @@ it('reports a rate limit with the instant of its reset', async () => {
   expect(failure).toMatchObject({ kind: 'rateLimited', resetAt: expect.stringMatching(/Z$/) });
 });
 
-it('reports an SMTP failure as a temporary server error', async () => {
+it('reports an SMTP failure as a server error', async () => {
   const smtpServer = await startSmtpServer(() => {
     throw new Error('mailbox unavailable');
   });
@@ -63,14 +63,14 @@ it('reports an SMTP failure as a temporary server error', async () => {
   await instance.close();
   await smtpServer.close();
 
-  expect(failure).toEqual({ kind: 'serverError', isTemporary: true, code: 'mail_unavailable' });
+  expect(failure).toEqual({ kind: 'serverError', code: 'mail_unavailable' });
 });
 
 it('reports a stopped server as unreachable', async () => {
   const instance = await getServer().startInstance();
   await instance.close();
 
-  const { failure } = await new ApiClient(instance.url).checkHealth();
+  const { failure } = await new ApiClient(instance.url).requestCode(generateEmail());
 
-  expect(failure).toEqual({ kind: 'unreachable', isTemporary: true });
+  expect(failure).toEqual({ kind: 'unreachable' });
 });

@@ -10,7 +10,7 @@ import { deleteExpiredPushes } from './sync/cursor';
 import { HOUR_MS } from './time';
 
 /** Deletes every row past its retention period, unless another instance is already doing so. */
-export function deleteExpiredRows(database: Database, now: Date): Promise<void> {
+function deleteExpiredRows(database: Database, now: Date): Promise<void> {
   return runTransaction(database, async (transaction) => {
     const { rows } = await transaction.execute<{ acquired: boolean }>(
       sql`select pg_try_advisory_xact_lock(${ADVISORY_LOCK_IDS.cleanup}) as acquired`,

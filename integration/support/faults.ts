@@ -1,6 +1,6 @@
 export const UNREACHABLE_RESULT = {
   ok: false,
-  failure: { kind: 'unreachable', isTemporary: true },
+  failure: { kind: 'unreachable' },
 };
 
 /** Replaces the next call of a transport method; `interceptor` receives a function that sends it. */

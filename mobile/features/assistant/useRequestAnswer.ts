@@ -32,7 +32,7 @@ export function useRequestAnswer(): (text: string) => Promise<ApiResult<Assistan
   const newHomeTasks = useTasks('newHome');
 
   return async (text) => {
-    if (!apiClient) return { ok: false, failure: { kind: 'unauthorized', isTemporary: false } };
+    if (!apiClient) return { ok: false, failure: { kind: 'unauthorized' } };
     const openTasks = [...movingTasks, ...newHomeTasks].filter(isTaskOpen);
     const request = {
       text,

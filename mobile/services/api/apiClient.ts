@@ -13,7 +13,7 @@ import { classifyError, type ApiResult } from './apiResult';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
-export interface Credentials {
+interface Credentials {
   /** Returns null when the device has no token for this client's account. */
   getToken(): Promise<string | null>;
   /** Called when the server refuses `token`, and with null when `getToken` returned none. */
@@ -30,10 +30,6 @@ export class ApiClient {
     private readonly apiUrl: string,
     private readonly credentials?: Credentials,
   ) {}
-
-  checkHealth(): Promise<ApiResult<unknown>> {
-    return this.sendRequest({ method: 'GET', url: '/health' });
-  }
 
   requestCode(email: string): Promise<ApiResult<unknown>> {
     return this.sendRequest({ method: 'POST', url: '/auth/code', data: { email } });
@@ -94,7 +90,7 @@ export class ApiClient {
     const token = (await this.credentials?.getToken()) ?? null;
     const result: ApiResult<Data> =
       token === null
-        ? { ok: false, failure: { kind: 'unauthorized', isTemporary: false } }
+        ? { ok: false, failure: { kind: 'unauthorized' } }
         : await this.sendRequest({
             ...config,
             headers: { ...config.headers, Authorization: `Bearer ${token}` },

@@ -15,7 +15,7 @@ const PREMIUM = {
   expiresAt: null,
   proof: PROOF,
 };
-const UNREACHABLE = { ok: false, failure: { kind: 'unreachable', isTemporary: true } };
+const UNREACHABLE = { ok: false, failure: { kind: 'unreachable' } };
 const SIGNED_OUT = { userId: null, apiClient: null };
 const ACCOUNT_SETTING = getAccountEntitlementSetting('user-1');
 
