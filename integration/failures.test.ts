@@ -104,17 +104,27 @@ it('recovers from a crash between applying rows and saving the cursor', async ()
   expect(await deviceB.readRecords('box')).toMatchObject(expectedBoxes);
 });
 
-it('pulls a page again after it could not be stored', async () => {
-  const [deviceA, deviceB] = await createSyncedPair();
-  await deviceA.seedRecords({ box: [BOX] });
-  jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  jest.spyOn(deviceB.app.recordStore, 'runTransaction').mockRejectedValueOnce(new Error('full'));
-  await syncInOrder(deviceA, deviceB);
-  expect(getSyncStatus(deviceB).recordFailure).toBe('device');
+describe('a page that cannot be stored', () => {
+  let deviceA;
+  let deviceB;
 
-  await deviceB.syncAll();
+  beforeEach(async () => {
+    [deviceA, deviceB] = await createSyncedPair();
+    await deviceA.seedRecords({ box: [BOX] });
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    jest.spyOn(deviceB.app.recordStore, 'runTransaction').mockRejectedValueOnce(new Error('full'));
+    await syncInOrder(deviceA, deviceB);
+  });
 
-  expect(await deviceB.readRecords('box')).toEqual([BOX]);
+  it('is reported as a device failure', () => {
+    expect(getSyncStatus(deviceB).recordFailure).toBe('device');
+  });
+
+  it('is pulled again', async () => {
+    await deviceB.syncAll();
+
+    expect(await deviceB.readRecords('box')).toEqual([BOX]);
+  });
 });
 
 describe('a server restored from an older backup', () => {

@@ -1,7 +1,7 @@
 import { buildMove, MOVE_ID } from '../dev/samples/recordBuilders';
 import { runQuery } from '../dev/server/postgres';
 import { generateJpeg } from '../dev/server/simulatedUser';
-import { dropNextRequest, runDuringNextRequest } from './support/faults';
+import { runBeforeNextRequest, runDuringNextRequest } from './support/faults';
 import { addPhoto, BOX, deleteRecord, getSyncStatus, updateBox } from './support/records';
 import { setUpDevices, syncInOrder } from './support/setUpDevices';
 
@@ -83,27 +83,35 @@ it('keeps a photo deleted when its upload finishes afterwards', async () => {
   expect(await deviceB.readRecords('boxPhoto')).toEqual([]);
 });
 
-it.each([
+describe.each([
   ['box', BOX.id],
   ['move', MOVE_ID],
-])('transfers the photo of a deleted %s only after an Undo', async (recordType, id) => {
-  await addPhoto(deviceA, 'photo-1');
-  await deleteRecord(deviceA, recordType, id);
-  await syncInOrder(deviceA, deviceB);
-  expect(await deviceB.app.photoStorage.listPhotoIds()).toEqual([]);
+])('the photo of a deleted %s', (recordType, id) => {
+  beforeEach(async () => {
+    await addPhoto(deviceA, 'photo-1');
+    await deleteRecord(deviceA, recordType, id);
+    await syncInOrder(deviceA, deviceB);
+  });
 
-  await deviceA.runWrite((writer) => writer.restoreRecord(recordType, id));
-  await syncInOrder(deviceA, deviceB);
+  it('is not transferred', async () => {
+    expect(await deviceB.app.photoStorage.listPhotoIds()).toEqual([]);
+  });
 
-  expect(await deviceB.app.photoStorage.listPhotoIds()).toEqual(['photo-1']);
+  it('is transferred after an Undo', async () => {
+    await deviceA.runWrite((writer) => writer.restoreRecord(recordType, id));
+
+    await syncInOrder(deviceA, deviceB);
+
+    expect(await deviceB.app.photoStorage.listPhotoIds()).toEqual(['photo-1']);
+  });
 });
 
 describe('a photo whose record arrives before its file', () => {
   beforeEach(async () => {
     jest.spyOn(Date, 'now').mockReturnValue(Date.now());
     await addPhoto(deviceA, 'photo-1');
-    dropNextRequest(deviceA, 'uploadPhoto');
-    await syncInOrder(deviceA, deviceB, deviceA);
+    runBeforeNextRequest(deviceA, 'uploadPhoto', () => deviceB.syncAll());
+    await deviceA.syncAll();
   });
 
   it('is not requested again at once', async () => {

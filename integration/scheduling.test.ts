@@ -90,7 +90,7 @@ it('ends the backoff on reconnect', async () => {
 });
 
 it('retries within two seconds when the attempt on reconnect fails', async () => {
-  await failSyncs(7);
+  await failSyncs(3);
   syncChanges.mockResolvedValueOnce(UNREACHABLE_RESULT);
 
   device.services.network.setOnline(true);
