@@ -25,6 +25,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.md,
   },
-  leading: { flexGrow: 1, flexShrink: 1 },
+  // Yoga gives the only child with flexGrow and flexShrink a basis of 0, which prevents wrapping.
+  leading: { flexGrow: 1, maxWidth: '100%' },
   trailing: { maxWidth: '100%', alignItems: 'flex-end' },
 });

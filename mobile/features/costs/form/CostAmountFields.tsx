@@ -111,6 +111,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
   },
-  status: { flexGrow: 1, flexShrink: 1, paddingRight: spacing.sm, paddingVertical: spacing.xs },
+  status: { flexGrow: 1, maxWidth: '100%', paddingRight: spacing.sm, paddingVertical: spacing.xs },
   chips: { maxWidth: '100%' },
 });
