@@ -24,7 +24,7 @@ export function EssentialCategoryHeading({
   return (
     <View style={styles.heading}>
       <IconTile {...ESSENTIAL_CATEGORY_TILES[category]} />
-      <Text role="heading" variant="subheading" style={styles.title}>
+      <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.5} style={styles.title}>
         {label}
       </Text>
       {isComplete && <Icon name="award" size={16} color="accent" />}

@@ -84,6 +84,6 @@ export function NewMoveScreen({ navigation }: ScreenProps<'NewMove'>): ReactElem
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   titles: { gap: spacing.xs },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  primaryAction: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  primaryAction: { flexGrow: 1 },
 });

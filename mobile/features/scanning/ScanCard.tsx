@@ -33,10 +33,10 @@ export function ScanCard({
       <View style={styles.row}>
         {leading}
         <View style={styles.texts}>
-          <Text variant="subheading" color={titleColor}>
+          <Text variant="subheading" color={titleColor} maxFontSizeMultiplier={1.2}>
             {title}
           </Text>
-          <Text variant="detail" color="onSurfaceVariant">
+          <Text variant="detail" color="onSurfaceVariant" maxFontSizeMultiplier={1.4}>
             {message}
           </Text>
         </View>

@@ -40,6 +40,8 @@ export function SegmentedControl<Value>({
                 color={isSelected ? 'onAccent' : 'onSurfaceVariant'}
                 align="center"
                 maxFontSizeMultiplier={1.3}
+                numberOfLines={1}
+                adjustsFontSizeToFit
               >
                 {option.label}
               </Text>
@@ -62,11 +64,10 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     flexShrink: 1,
     minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
     paddingVertical: spacing.xs,
   },
   segment: {
-    flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE - 2 * spacing.xs,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.full,
