@@ -29,7 +29,10 @@ export default [
   {
     name: 'reminder-offer',
     records: buildMoveRecords(80),
-    navigate: (page) => pressByRole(page, 'checkbox', /lease/),
+    navigate: async (page) => {
+      await pressByRole(page, 'checkbox', /lease/);
+      await page.getByRole('button', { name: 'Remind me' }).waitFor();
+    },
   },
   { name: 'moving-day', records: buildMoveRecords(0) },
   { name: 'complete', records: buildCompletedMove() },

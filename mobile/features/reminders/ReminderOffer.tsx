@@ -1,6 +1,7 @@
 import { formatTimeOfDay } from '@boxturtle/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
 import { GUTTER, spacing } from '../../shared/theme';
 import { Banner, Button, useShowToast } from '../../shared/ui';
 import { useSetting, useSettingValue } from '../common/useSetting';
@@ -8,13 +9,17 @@ import { NotificationsDeniedBanner } from './NotificationsDeniedBanner';
 import { REMINDER_MINUTE_SETTING, REMINDER_OFFER_SETTING } from './reminderSettings';
 import { useEnableReminders } from './useEnableReminders';
 
+/** On a small screen the offer covers the row just pressed, so it waits for the user to let go. */
+const OFFER_DELAY_MS = 1200;
+
 /** Renders below the checklist, so that its appearance does not move the rows. */
 export function ReminderOffer(): ReactElement | null {
   const [offerState, setOfferState] = useSetting(REMINDER_OFFER_SETTING);
   const minuteOfDay = useSettingValue(REMINDER_MINUTE_SETTING);
   const { enableReminders, isPermissionDenied } = useEnableReminders();
   const showToast = useShowToast();
-  if (offerState !== 'visible') return null;
+  const [delayedState] = useDebounce(offerState, OFFER_DELAY_MS);
+  if (offerState !== 'visible' || delayedState !== 'visible') return null;
 
   const acceptOffer = async (): Promise<void> => {
     if (!(await enableReminders())) return;
