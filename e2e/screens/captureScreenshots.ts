@@ -1,4 +1,5 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
+import { listSeriousViolations } from '../support/accessibility';
 import { openScreenState, SCREEN_STATES, waitForAnimations } from './screenStates';
 
 const VIEWPORTS = [
@@ -11,6 +12,7 @@ test.use({ deviceScaleFactor: 2 });
 for (const state of SCREEN_STATES) {
   test(state.name, async ({ page }) => {
     await openScreenState(page, state);
+    expect.soft(await listSeriousViolations(page)).toEqual([]);
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
       for (const colorScheme of ['light', 'dark']) {
