@@ -1,8 +1,9 @@
 import { createFakePlatformServices } from '../dev/fakes/fakePlatformServices';
 import { createBackup } from '../dev/server/databaseFaults';
+import { generateEmail } from '../dev/server/generateEmail';
 import { TokenStore } from '../mobile/services/auth/tokenStore';
 import { addPhoto, BOX, updateBox } from './support/records';
-import { generateEmail, setUpDevices, syncInOrder } from './support/setUpDevices';
+import { setUpDevices, syncInOrder } from './support/setUpDevices';
 
 const { getServer, createDevice, createSignedInDevice, addDevice, createSyncedPair } =
   setUpDevices();
@@ -187,4 +188,14 @@ it('discards a token that the keychain kept through a reinstall', async () => {
 
   expect(reinstalledDevice.getOwner()).toBeUndefined();
   expect(await new TokenStore(secureStorage).getToken(device.getOwner().userId)).toBeNull();
+});
+
+it('asks for sign-in on a phone restored from a backup, which has no token', async () => {
+  const { services } = await createSignedInDevice();
+  const { settingsStorage } = services;
+  const restoredDevice = await createDevice({ ...createFakePlatformServices(), settingsStorage });
+
+  await restoredDevice.syncAll();
+
+  expect(restoredDevice.getOwner().status).toBe('expired');
 });

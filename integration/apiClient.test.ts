@@ -1,8 +1,9 @@
 import { getDateFromToday } from '../dev/samples/recordBuilders';
 import { buildPurchaseProof } from '../dev/server/buildPurchaseProof';
+import { generateEmail } from '../dev/server/generateEmail';
 import { startSmtpServer } from '../dev/server/startSmtpServer';
 import { ApiClient } from '../mobile/services/api/apiClient';
-import { generateEmail, setUpDevices } from './support/setUpDevices';
+import { setUpDevices } from './support/setUpDevices';
 
 const QUESTION = {
   text: 'How much should I tip movers?',

@@ -11,6 +11,7 @@ import {
 import chunk from 'lodash/chunk';
 import times from 'lodash/times';
 import { buildPurchaseProof } from './buildPurchaseProof';
+import { generateEmail } from './generateEmail';
 import { fetchBody } from './sendRequest';
 import type { TestServer } from './startTestServer';
 
@@ -64,7 +65,7 @@ export async function createSimulatedUser(
   server: TestServer,
   instanceUrls: string[] = [server.url],
 ): Promise<SimulatedUser> {
-  const { token } = await server.signIn(`${randomUUID()}@example.com`);
+  const { token } = await server.signIn(generateEmail());
   await fetchBody(server.url, 'POST /entitlement', { token, body: buildPurchaseProof() });
   let requestCount = 0;
   let cursor: string | null = null;

@@ -1,10 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { createSimulatedDevice } from '../../dev/devices/simulatedDevice';
+import { generateEmail } from '../../dev/server/generateEmail';
 import { startTestServer, UNLIMITED_SIGN_INS } from '../../dev/server/startTestServer';
-
-export function generateEmail() {
-  return `${randomUUID()}@example.com`;
-}
 
 /** Starts one server for the test file, and stops the engines of its devices after each test. */
 export function setUpDevices(limits = {}) {

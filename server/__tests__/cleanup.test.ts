@@ -1,6 +1,7 @@
+import { generateEmail } from '../../dev/server/generateEmail';
 import { DAY_MS, HOUR_MS } from '../time';
 import { buildChange, buildJpeg, LATER } from './support/fixtures';
-import { createEmail, setUpApi } from './support/setUpApi';
+import { setUpApi } from './support/setUpApi';
 
 const MOVE = buildChange({ recordType: 'move', id: 'move-1', data: {} });
 const BOX = buildChange();
@@ -89,7 +90,7 @@ it.each([
   ['pushes', 365 * DAY_MS],
 ])('deletes the expired rows of %s', async (table, durationMs) => {
   await createClientWithPhoto();
-  await api.sendRequest('POST /auth/code', { body: { email: createEmail() } });
+  await api.sendRequest('POST /auth/code', { body: { email: generateEmail() } });
 
   await runCleanupAfter(durationMs);
 

@@ -1,13 +1,9 @@
-import { randomUUID } from 'node:crypto';
+import { generateEmail } from '../../../dev/server/generateEmail';
 import { runQuery } from '../../../dev/server/postgres';
 import { sendRequest } from '../../../dev/server/sendRequest';
 import { startTestServer, UNLIMITED_SIGN_INS } from '../../../dev/server/startTestServer';
 
 const START_TIME = Date.parse('2027-03-01T12:00:00.000Z');
-
-export function createEmail() {
-  return `${randomUUID()}@example.com`;
-}
 
 /** Starts one server for the enclosing suite. Its clock is reset to `START_TIME` for each test. */
 export function setUpApi(options = {}) {
@@ -20,7 +16,7 @@ export function setUpApi(options = {}) {
     },
     sendRequest: (route, requestOptions) => sendRequest(api.server.url, route, requestOptions),
     runQuery: (statement, parameters) => runQuery(api.server.databaseUrl, statement, parameters),
-    async signIn(email = createEmail()) {
+    async signIn(email = generateEmail()) {
       const { token, userId } = await api.server.signIn(email);
       const client = {
         email,

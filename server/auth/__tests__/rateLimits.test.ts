@@ -1,6 +1,7 @@
+import { generateEmail } from '../../../dev/server/generateEmail';
 import { sendRequest } from '../../../dev/server/sendRequest';
 import { countParallelStatuses } from '../../__tests__/support/fixtures';
-import { createEmail, setUpApi } from '../../__tests__/support/setUpApi';
+import { setUpApi } from '../../__tests__/support/setUpApi';
 import { MINUTE_MS } from '../../time';
 import { getClientNetwork } from '../getClientNetwork';
 
@@ -8,13 +9,13 @@ const api = setUpApi({ limits: { codeRequestsPerIpAddress: 8, tokenRequestsPerIp
 
 beforeEach(() => api.runQuery('delete from rate_limits'));
 
-function requestCode({ url = api.server.url, email = createEmail(), headers = {} } = {}) {
+function requestCode({ url = api.server.url, email = generateEmail(), headers = {} } = {}) {
   return sendRequest(url, 'POST /auth/code', { body: { email }, headers });
 }
 
 it('shares the limit of 5 codes per email between instances', async () => {
   const urls = [api.server.url, (await api.server.startInstance()).url];
-  const email = createEmail();
+  const email = generateEmail();
 
   const statusCounts = await countParallelStatuses(8, (index) =>
     requestCode({ url: urls[index % 2], email }),
@@ -24,7 +25,7 @@ it('shares the limit of 5 codes per email between instances', async () => {
 });
 
 it('reports when the limit resets', async () => {
-  const email = createEmail();
+  const email = generateEmail();
   await countParallelStatuses(5, () => requestCode({ email }));
 
   const response = await requestCode({ email });
@@ -37,7 +38,7 @@ it('reports when the limit resets', async () => {
 });
 
 it('resets the limit after 30 minutes', async () => {
-  const email = createEmail();
+  const email = generateEmail();
   await countParallelStatuses(6, () => requestCode({ email }));
   api.advanceClock(30 * MINUTE_MS);
 
@@ -48,7 +49,7 @@ it('resets the limit after 30 minutes', async () => {
 
 it('limits token requests per IP address', async () => {
   const statusCounts = await countParallelStatuses(5, () =>
-    api.sendRequest('POST /auth/token', { body: { email: createEmail(), code: '123456' } }),
+    api.sendRequest('POST /auth/token', { body: { email: generateEmail(), code: '123456' } }),
   );
 
   expect(statusCounts).toEqual({ 400: 3, 429: 2 });

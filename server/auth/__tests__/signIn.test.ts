@@ -1,12 +1,13 @@
+import { generateEmail } from '../../../dev/server/generateEmail';
 import { sendRequest } from '../../../dev/server/sendRequest';
 import { startSmtpServer } from '../../../dev/server/startSmtpServer';
 import { countParallelStatuses } from '../../__tests__/support/fixtures';
-import { createEmail, setUpApi } from '../../__tests__/support/setUpApi';
+import { setUpApi } from '../../__tests__/support/setUpApi';
 import { MINUTE_MS } from '../../time';
 
 const api = setUpApi();
 
-async function requestCode(email = createEmail()) {
+async function requestCode(email = generateEmail()) {
   await api.sendRequest('POST /auth/code', { body: { email } });
   const code = api.server.readCode(email);
   return { email, code, wrongCode: code === '000000' ? '000001' : '000000' };
@@ -21,7 +22,7 @@ describe('POST /auth/code', () => {
     const { email } = await api.signIn();
 
     const existing = await api.sendRequest('POST /auth/code', { body: { email } });
-    const unknown = await api.sendRequest('POST /auth/code', { body: { email: createEmail() } });
+    const unknown = await api.sendRequest('POST /auth/code', { body: { email: generateEmail() } });
 
     expect([existing.status, existing.body.length]).toEqual([204, 0]);
     expect([unknown.status, unknown.body.length]).toEqual([204, 0]);
@@ -57,7 +58,7 @@ describe('POST /auth/code when the SMTP server rejects mail', () => {
   afterAll(() => smtpServer.close());
 
   it('responds with mail_unavailable', async () => {
-    const body = { email: createEmail() };
+    const body = { email: generateEmail() };
 
     const response = await sendRequest(instance.url, 'POST /auth/code', { body });
 
@@ -113,7 +114,7 @@ describe('POST /auth/token', () => {
   it('rejects a code that was sent to another email', async () => {
     const { code } = await requestCode();
 
-    const response = await requestToken(createEmail(), code);
+    const response = await requestToken(generateEmail(), code);
 
     expect(response).toMatchObject({ status: 400, body: { code: 'invalid_code' } });
   });

@@ -1,0 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
+export function generateEmail(): string {
+  return `${randomUUID()}@example.com`;
+}
