@@ -2,6 +2,7 @@ import { formatDate } from '@boxturtle/domain';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii } from '../theme';
 import { Text } from './Text';
 
@@ -20,6 +21,7 @@ export function CalendarDay({
   onPress,
 }: CalendarDayProps): ReactElement | null {
   const styles = useStyles();
+  const tapHandlers = useDoubleTapGuard(() => date && onPress?.(date));
   if (!date) return null;
   const isSelected = marking?.selected === true;
   const label = formatDate(date.dateString, 'full');
@@ -28,7 +30,7 @@ export function CalendarDay({
       role="radio"
       aria-checked={isSelected}
       aria-label={state === 'today' ? `${label}, today` : label}
-      onPress={() => onPress?.(date)}
+      {...tapHandlers}
       style={styles.touchTarget}
     >
       {({ pressed }) => (

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -15,7 +16,8 @@ const ReanimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESS_SPRING = { duration: 150, dampingRatio: 1 };
 
 /** The base of every control: it shrinks and dims while pressed. */
-export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
+  const tapHandlers = useDoubleTapGuard(onPress);
   const pressProgress = useSharedValue(0);
   const restingOpacity = props.disabled ? 0.5 : 1;
   const pressStyle = useAnimatedStyle(() => ({
@@ -27,7 +29,11 @@ export function Touchable({ style, ...props }: TouchableProps): ReactElement {
     <ReanimatedPressable
       role="button"
       {...props}
-      onPressIn={() => pressProgress.set(withSpring(1, PRESS_SPRING))}
+      onPress={tapHandlers.onPress}
+      onPressIn={(event) => {
+        tapHandlers.onPressIn(event);
+        pressProgress.set(withSpring(1, PRESS_SPRING));
+      }}
       onPressOut={() => pressProgress.set(withSpring(0, PRESS_SPRING))}
       style={[style, pressStyle]}
     />

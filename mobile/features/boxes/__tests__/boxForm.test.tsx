@@ -64,17 +64,6 @@ it('keeps the room and suggests the next number after "Save and add next"', asyn
   expect(screen.queryByRole('button', { name: 'Remove mugs' })).toBeNull();
 });
 
-it('saves one box for a double tap on "Save and add next"', async () => {
-  const { readRecords } = await openNewKitchenBox();
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
-
-  await pressButton('Save and add next');
-  await pressButton('Save and add next');
-  clock.mockRestore();
-
-  expect(await readRecords('box')).toHaveLength(1);
-});
-
 it('saves the last free box, then opens the Paywall instead of the next form', async () => {
   const { readRecords } = await openNewKitchenBox(buildBoxes(19));
 

@@ -32,8 +32,6 @@ interface BoxFormProps extends BoxFormOptions {
   onAddNext: (savedBox: SavedBox) => void;
 }
 
-const DOUBLE_TAP_INTERVAL_MS = 600;
-
 export function BoxForm({ previousBox, onAddNext, ...options }: BoxFormProps): ReactElement {
   const { box } = options;
   const navigation = useStackNavigation();
@@ -52,9 +50,6 @@ export function BoxForm({ previousBox, onAddNext, ...options }: BoxFormProps): R
   };
 
   const saveAndAddNext = async (): Promise<void> => {
-    // The second tap of a double tap reaches the next form, where it would save an empty box.
-    const isRepeatedTap = previousBox && Date.now() - previousBox.savedAt < DOUBLE_TAP_INTERVAL_MS;
-    if (isRepeatedTap && !hasUnsavedChanges) return;
     await submitForm((savedBox) => {
       if (isPremium || !isFreeLimitReached('boxes', otherNumbers.length + 1)) {
         return onAddNext(savedBox);
