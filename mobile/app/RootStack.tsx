@@ -30,6 +30,7 @@ import { LabelsScreen } from '../features/labels/LabelsScreen';
 import { RoomsScreen } from '../features/rooms/RoomsScreen';
 import { MoveTypeScreen } from '../features/settings/MoveTypeScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { ToastDismissal } from '../shared/ui';
 import { HomeTabs } from './HomeTabs';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -49,10 +50,29 @@ function renderLayout({ children }: PropsWithChildren): ReactElement {
   );
 }
 
+/** These screens can open as a result of the action that the toast reports. */
+const TOAST_PRESERVING_ROUTES = ['Home', 'Welcome', 'Paywall'];
+
+function renderScreenLayout({
+  route,
+  children,
+}: PropsWithChildren<{ route: { name: string } }>): ReactElement {
+  return (
+    <>
+      {!TOAST_PRESERVING_ROUTES.includes(route.name) && <ToastDismissal />}
+      {children}
+    </>
+  );
+}
+
 export function RootStack(): ReactElement {
   const hasMove = useMoveSelection().currentMove !== undefined;
   return (
-    <Stack.Navigator layout={renderLayout} screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator
+      layout={renderLayout}
+      screenLayout={renderScreenLayout}
+      screenOptions={SCREEN_OPTIONS}
+    >
       {hasMove ? (
         <>
           <Stack.Screen name="Home" component={HomeTabs} />

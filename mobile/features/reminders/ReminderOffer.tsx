@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { GUTTER, spacing } from '../../shared/theme';
-import { Banner, Button, useShowToast } from '../../shared/ui';
+import { Banner, Button, useIsToastVisible, useShowToast } from '../../shared/ui';
 import { useSetting, useSettingValue } from '../common/useSetting';
 import { NotificationsDeniedBanner } from './NotificationsDeniedBanner';
 import { REMINDER_MINUTE_SETTING, REMINDER_OFFER_SETTING } from './reminderSettings';
@@ -19,7 +19,9 @@ export function ReminderOffer(): ReactElement | null {
   const { enableReminders, isPermissionDenied } = useEnableReminders();
   const showToast = useShowToast();
   const [delayedState] = useDebounce(offerState, OFFER_DELAY_MS);
-  if (offerState !== 'visible' || delayedState !== 'visible') return null;
+  // A toast would cover the buttons.
+  const isToastVisible = useIsToastVisible();
+  if (offerState !== 'visible' || delayedState !== 'visible' || isToastVisible) return null;
 
   const acceptOffer = async (): Promise<void> => {
     if (!(await enableReminders())) return;

@@ -12,6 +12,7 @@ import { useBackButton } from '../hooks/useBackButton';
 import { createThemedStyles, GUTTER, radii, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { ToastDismissal } from './Toast';
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -108,7 +109,13 @@ function PresentedSheet({
 
 /** A scrolling bottom sheet. `children` render in a portal, outside the calling screen's contexts. */
 export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
-  return isOpen ? <PresentedSheet {...props} /> : null;
+  if (!isOpen) return null;
+  return (
+    <>
+      <ToastDismissal />
+      <PresentedSheet {...props} />
+    </>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -1,5 +1,6 @@
 import {
   createContext,
+  useContext,
   useEffect,
   useState,
   type PropsWithChildren,
@@ -21,7 +22,8 @@ export interface Toast {
   onUndo?: () => unknown;
 }
 
-const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+const ToastContext = createContext<((toast: Toast | null) => void) | null>(null);
+const IsToastVisibleContext = createContext(false);
 
 const MESSAGE_TIMEOUT_MS = 4000;
 const UNDO_TIMEOUT_MS = 7000;
@@ -31,6 +33,22 @@ const BOTTOM_OFFSET = 108;
 /** Returns a function that shows `toast` in place of the current one. */
 export function useShowToast(): (toast: Toast) => void {
   return useRequiredContext(ToastContext, 'ToastContext');
+}
+
+export function useHideToast(): () => void {
+  const setToast = useRequiredContext(ToastContext, 'ToastContext');
+  return () => setToast(null);
+}
+
+export function useIsToastVisible(): boolean {
+  return useContext(IsToastVisibleContext);
+}
+
+/** Hides the current toast on mount, so that it does not cover a new screen or sheet. */
+export function ToastDismissal(): null {
+  const setToast = useRequiredContext(ToastContext, 'ToastContext');
+  useEffect(() => setToast(null), [setToast]);
+  return null;
 }
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
@@ -53,7 +71,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <IsToastVisibleContext value={toast !== null}>{children}</IsToastVisibleContext>
       {toast && (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}

@@ -12,7 +12,7 @@ import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { saveBox, type BoxEdit } from '../../../repositories/boxWrites';
 import { createId } from '../../../services/ids/createId';
-import { useShowToast } from '../../../shared/ui';
+import { useHideToast, useShowToast } from '../../../shared/ui';
 import { useWrite } from '../../common/useWrite';
 import { useCurrentMove } from '../../moves/MoveSelectionProvider';
 import { usePhotoDraft, type PhotoDraftState } from '../../photos/usePhotoDraft';
@@ -28,8 +28,6 @@ export interface BoxFormOptions {
 
 export interface SavedBox extends BoxFields {
   id: string;
-  /** Milliseconds since the epoch. */
-  savedAt: number;
 }
 
 interface BoxFormState {
@@ -59,6 +57,7 @@ export function useBoxForm(options: BoxFormOptions): BoxFormState {
   const isPremium = useIsPremium();
   const runWrite = useWrite();
   const showToast = useShowToast();
+  const hideToast = useHideToast();
   const [initialBox] = useState(options.box);
   // One id for the form's lifetime makes a repeated submit idempotent.
   const [id] = useState(() => initialBox?.id ?? createId());
@@ -86,13 +85,14 @@ export function useBoxForm(options: BoxFormOptions): BoxFormState {
   const submitForm: BoxFormState['submitForm'] = (onSaved) =>
     handleSubmit(
       async (values) => {
+        hideToast();
         const fields = convertToBoxFields(values);
         // An entitlement that expires while the form is open hides the stepper and its change.
         const status = isPremium ? values.status : defaultValues.status;
         const isSaved = await photoDraft.commitPhotos((photos) =>
           writeBox({ id, moveId, initialBox, fields, status, photos }),
         );
-        if (isSaved) onSaved({ ...fields, id, savedAt: Date.now() });
+        if (isSaved) onSaved({ ...fields, id });
       },
       // Focus scrolls an invalid text field into view; the room chips cannot take focus.
       ({ roomId }) =>
