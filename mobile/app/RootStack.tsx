@@ -11,6 +11,7 @@ import type { StackParamList } from '../features/common/routes';
 import { DepositsScreen } from '../features/costs/deposits/DepositsScreen';
 import { CostFormScreen } from '../features/costs/form/CostFormScreen';
 import { BudgetReportScreen } from '../features/costs/report/BudgetReportScreen';
+import { AccountScreen } from '../features/more/AccountScreen';
 import { MoveDayScreen } from '../features/moveDay/MoveDayScreen';
 import { MoveDayScannerScreen } from '../features/moveDay/scanner/MoveDayScannerScreen';
 import { ActiveMoveSheet } from '../features/moves/ActiveMoveSheet';
@@ -98,6 +99,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Exports" component={ExportsScreen} />
           <Stack.Screen name="Moves" component={MovesScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Account" component={AccountScreen} />
           <Stack.Screen name="MoveType" component={MoveTypeScreen} options={FORM_OPTIONS} />
           <Stack.Screen name="Rooms" component={RoomsScreen} />
         </>

@@ -48,6 +48,7 @@ export type StackParamList = {
   Privacy: undefined;
 
   Settings: undefined;
+  Account: undefined;
   MoveType: undefined;
   Rooms: undefined;
   SignIn: undefined;

@@ -2,13 +2,14 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { GUTTER, spacing } from '../../shared/theme';
-import { Icon, IconButton, ListRow, RowGroup, Section } from '../../shared/ui';
+import { Icon, ListRow, RowGroup, Section } from '../../shared/ui';
 import { useStackNavigation } from '../common/routes';
 import { TabScreenLayout } from '../home/TabScreenLayout';
 import { useCurrentMove } from '../moves/MoveSelectionProvider';
 import { usePremiumGuard } from '../premium/usePremiumGuard';
 import { MENU_SECTIONS, type MenuEntry } from './menuSections';
 import { PremiumStatusCard } from './PremiumStatusCard';
+import { SettingsRows } from './SettingsRows';
 import { useFeatureLocks } from './useFeatureLocks';
 
 export function MoreScreen(): ReactElement {
@@ -36,19 +37,10 @@ export function MoreScreen(): ReactElement {
   };
 
   return (
-    <TabScreenLayout
-      title="More"
-      subtitle={move.name}
-      actions={
-        <IconButton
-          icon="settings"
-          label="Settings"
-          onPress={() => navigation.navigate('Settings')}
-        />
-      }
-    >
+    <TabScreenLayout title="More" subtitle={move.name}>
       <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
         <PremiumStatusCard />
+        <SettingsRows />
         {MENU_SECTIONS.map(({ label, entries }) => (
           <Section key={label} label={label}>
             <RowGroup>{entries.map(renderEntry)}</RowGroup>
