@@ -33,3 +33,7 @@ export function hasReachedBoxStatus(status: BoxStatus, targetStatus: BoxStatus):
 export function formatBoxStatus(status: BoxStatus): string {
   return status === 'inRoom' ? 'in its room' : BOX_STATUS_LABELS[status].toLowerCase();
 }
+
+export function formatPluralBoxStatus(status: BoxStatus): string {
+  return status === 'inRoom' ? 'in their rooms' : formatBoxStatus(status);
+}

@@ -1,4 +1,5 @@
 import { PremiumRequiredError } from '@boxturtle/domain';
+import useLatestCallback from 'use-latest-callback';
 import { RecordWriter } from '../../repositories/recordWriter';
 import { useMoveSelection } from '../moves/MoveSelectionProvider';
 import { useIsPremium } from '../premium/EntitlementProvider';
@@ -20,7 +21,8 @@ export function useWrite(): (operation: WriteOperation) => Promise<boolean> {
   const openPaywall = useOpenPaywall();
   const reportError = useReportError();
 
-  return async (operation) => {
+  // An Undo or a deferred action can run after `isPremium` or `activeMoveId` has changed.
+  return useLatestCallback(async (operation: WriteOperation) => {
     try {
       await recordStore.runTransaction((transaction) =>
         operation(new RecordWriter(transaction, { isPremium, activeMoveId }, new Date())),
@@ -31,5 +33,5 @@ export function useWrite(): (operation: WriteOperation) => Promise<boolean> {
       else reportError(error, SAVE_ERROR_MESSAGE);
       return false;
     }
-  };
+  });
 }

@@ -1,10 +1,16 @@
-import { BOX_STATUS_LABELS, type BoxDetails, type BoxStatus } from '@boxturtle/domain';
+import {
+  BOX_STATUS_LABELS,
+  formatPluralBoxStatus,
+  getNextBoxStatus,
+  type BoxDetails,
+  type BoxStatus,
+} from '@boxturtle/domain';
 import { FlashList } from '@shopify/flash-list';
 import isEqual from 'lodash/isEqual';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii, spacing } from '../../shared/theme';
-import { Icon, Text, type IconName } from '../../shared/ui';
+import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../shared/theme';
+import { Button, Icon, Text, type IconName } from '../../shared/ui';
 import { BoardCard } from './BoardCard';
 import type { BoardActions } from './useBoardActions';
 
@@ -38,11 +44,24 @@ function BoardColumnView({
   const styles = useStyles();
   const isListRendered = useDeferredValue(true, isOnScreen);
   const { icon, message } = EMPTY_CONTENT[status];
+  const nextStatus = getNextBoxStatus(status);
   return (
     <View style={[styles.column, { width }]}>
-      <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.4} style={styles.title}>
-        {BOX_STATUS_LABELS[status]}
-      </Text>
+      <View style={styles.header}>
+        <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.4}>
+          {BOX_STATUS_LABELS[status]}
+        </Text>
+        {nextStatus && boxes.length > 1 && (
+          <Button
+            label={`All ${formatPluralBoxStatus(nextStatus)}`}
+            aria-label={`Mark all ${formatPluralBoxStatus(nextStatus)}`}
+            icon="chevrons-right"
+            variant="text"
+            size="compact"
+            onPress={() => actions.advanceBoxes(boxes, nextStatus)}
+          />
+        )}
+      </View>
       {isListRendered && (
         <FlashList
           data={boxes}
@@ -69,7 +88,16 @@ export const BoardColumn = memo(BoardColumnView, isEqual);
 
 const useStyles = createThemedStyles((colors) => ({
   column: { borderRadius: radii.panel, overflow: 'hidden', backgroundColor: colors.surfaceVariant },
-  title: { paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  header: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+  },
   content: { paddingBottom: LIST_BOTTOM_PADDING },
   emptyContent: { alignItems: 'center', gap: spacing.sm, padding: spacing.xxl },
 }));

@@ -10,10 +10,12 @@ import type { BoxStatusTransition } from '../../repositories/boxStatusWrites';
 import { useShowToast } from '../../shared/ui';
 import { useStackNavigation } from '../common/routes';
 import { useServices } from '../common/useServices';
+import { useAdvanceBoxes } from './useAdvanceBoxes';
 import { useBoxStatusWrites } from './useBoxStatusWrites';
 
 export interface BoardActions {
   advanceBox: (box: Box) => Promise<void>;
+  advanceBoxes: (boxes: Box[], targetStatus: BoxStatus) => Promise<void>;
   revertBox: (box: Box) => Promise<void>;
   openBox: (box: Box) => void;
 }
@@ -26,6 +28,7 @@ export function useBoardActions(): BoardActions {
   const navigation = useStackNavigation();
   const { device } = useServices();
   const { applyTransition, undoChange } = useBoxStatusWrites();
+  const advanceBoxes = useAdvanceBoxes();
   const showToast = useShowToast();
 
   const changeStatus = async (
@@ -48,6 +51,7 @@ export function useBoardActions(): BoardActions {
 
   return {
     advanceBox: (box) => changeStatus(box, getNextBoxStatus, formatBoxStatus),
+    advanceBoxes,
     revertBox: (box) => changeStatus(box, getPreviousBoxStatus, formatRevertedStatus),
     openBox: (box) => navigation.navigate('BoxForm', { boxId: box.id }),
   };

@@ -34,6 +34,26 @@ it('advances one step with one haptic for each press before the next render', as
   expect(services.device.playedHaptics).toEqual(['light', 'light']);
 });
 
+it('advances the boxes of one column in the selected room by one step', async () => {
+  await renderBoard(['packed', 'packed', 'packed', 'packed', 'loaded']);
+  await pressByRole('radio', 'Kitchen');
+
+  await pressButton('Mark all loaded');
+
+  await pressByRole('radio', 'All rooms');
+  expect(await screen.findByLabelText('Loaded, 3 boxes')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Packed, 2 boxes')).toBeOnTheScreen();
+});
+
+it('reverts only the advanced boxes when a column advance is undone', async () => {
+  await renderBoard(['packed', 'packed', 'loaded']);
+  await pressButton('Mark all loaded');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByLabelText('Packed, 2 boxes')).toBeOnTheScreen();
+});
+
 it('explains that an unpacked box cannot advance', async () => {
   await renderBoard(['unpacked']);
 
@@ -104,5 +124,15 @@ it('hides the statuses and keeps them when premium expires', async () => {
   await act(() => services.billing.expirePremium());
 
   expect(await screen.findByText('Move Day is part of Premium')).toBeOnTheScreen();
+  expect(await readRecords('boxStatus')).toMatchObject([{ status: 'loaded' }]);
+});
+
+it('applies the current entitlement to an Undo that was offered before the expiry', async () => {
+  const { services, readRecords } = await renderBoard(['packed']);
+  await pressButton('Box 1, Kitchen, Packed');
+  await act(() => services.billing.expirePremium());
+
+  await pressButton('Undo');
+
   expect(await readRecords('boxStatus')).toMatchObject([{ status: 'loaded' }]);
 });
