@@ -50,7 +50,7 @@ export function ChecklistScreen(): ReactElement {
         ListHeaderComponent={
           <>
             <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
-              <CountdownHeader />
+              <CountdownHeader onFilterChange={listState.selectFilter} />
             </View>
             <ReadOnlyBanner />
             <ChecklistToolbar filter={listState.filter} onFilterChange={listState.selectFilter} />

@@ -1,4 +1,10 @@
-import { formatCount, formatDate, getWeekName, getWeekOffset } from '@boxturtle/domain';
+import {
+  formatCount,
+  formatDate,
+  getWeekName,
+  getWeekOffset,
+  type TaskFilter,
+} from '@boxturtle/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,7 +38,11 @@ function Countdown({ daysLeft }: { daysLeft: number }): ReactElement {
   );
 }
 
-export function CountdownHeader(): ReactElement {
+interface CountdownHeaderProps {
+  onFilterChange: (filter: TaskFilter) => void;
+}
+
+export function CountdownHeader({ onFilterChange }: CountdownHeaderProps): ReactElement {
   const navigation = useStackNavigation();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -66,7 +76,7 @@ export function CountdownHeader(): ReactElement {
           </Text>
         </View>
       </ProgressIllustration>
-      <SummaryFigures summary={summary} />
+      <SummaryFigures summary={summary} onFilterChange={onFilterChange} />
     </View>
   );
 }

@@ -26,6 +26,15 @@ it('lists a new task as due today', async () => {
   expect(await screen.findByRole('button', { name: 'Borrow a dolly, Today' })).toBeOnTheScreen();
 });
 
+it('names the week of a new task in a toast', async () => {
+  await renderApp();
+  await enterNewTask('Borrow a dolly');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Added to “Week 8”')).toBeOnTheScreen();
+});
+
 it('rejects a blank title inline', async () => {
   await renderApp();
   await enterNewTask('   ');

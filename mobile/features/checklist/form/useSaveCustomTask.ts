@@ -1,6 +1,8 @@
 import {
   countDaysBetween,
   getChangedFields,
+  getWeekName,
+  getWeekOffset,
   type CustomTaskValues,
   type Task,
   type TaskList,
@@ -8,6 +10,7 @@ import {
 import { useState } from 'react';
 import { createCustomTask, rescheduleTask, updateTask } from '../../../repositories/taskWrites';
 import { createId } from '../../../services/ids/createId';
+import { useShowToast } from '../../../shared/ui';
 import { useWrite } from '../../common/useWrite';
 import { useCurrentMove } from '../../moves/MoveSelectionProvider';
 
@@ -19,25 +22,24 @@ export function useSaveCustomTask(
 ): (values: CustomTaskValues) => Promise<boolean> {
   const move = useCurrentMove();
   const runWrite = useWrite();
+  const showToast = useShowToast();
   // One id for the form's lifetime makes a repeated submit idempotent.
   const [newTaskId] = useState(createId);
 
-  return (values) =>
-    runWrite(async (writer) => {
-      const dayOffset = countDaysBetween(move.movingDate, values.dueDate);
-      if (task) {
-        const { dueDate, ...edits } = getChangedFields(initialValues, values);
+  return async (values) => {
+    const dayOffset = countDaysBetween(move.movingDate, values.dueDate);
+    if (task) {
+      const { dueDate, ...edits } = getChangedFields(initialValues, values);
+      return runWrite(async (writer) => {
         await updateTask(writer, task, edits);
         if (dueDate !== undefined) await rescheduleTask(writer, task, dayOffset);
-      } else {
-        const { title, notes } = values;
-        await createCustomTask(writer, newTaskId, {
-          moveId: move.id,
-          list,
-          title,
-          notes,
-          dayOffset,
-        });
-      }
-    });
+      });
+    }
+
+    const fields = { moveId: move.id, list, title: values.title, notes: values.notes, dayOffset };
+    const isSaved = await runWrite((writer) => createCustomTask(writer, newTaskId, fields));
+    const groupName = list === 'moving' ? getWeekName(getWeekOffset(-dayOffset)) : 'Your own tasks';
+    if (isSaved) showToast({ message: `Added to “${groupName}”`, icon: 'check-circle' });
+    return isSaved;
+  };
 }

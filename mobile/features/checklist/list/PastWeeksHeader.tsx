@@ -21,47 +21,44 @@ interface PastWeeksHeaderProps {
   pastWeekTasks: Task[];
   isExpanded: boolean;
   onToggle: () => void;
-  onSelectionStart: () => void;
-}
-
-function formatSummary(pastWeekTasks: Task[]): string {
-  const weekOffsets = pastWeekTasks.filter(isTaskOpen).map((task) => task.weekOffset);
-  if (weekOffsets.length === 0) return 'all done';
-  const [firstWeek, lastWeek] = [Math.max(...weekOffsets), Math.min(...weekOffsets)];
-  const weeks = firstWeek === lastWeek ? `week ${firstWeek}` : `weeks ${firstWeek} to ${lastWeek}`;
-  return `${weekOffsets.length} left from ${weeks}`;
+  isSelecting: boolean;
+  /** Enters selection mode and adds `taskIds` to the selection. */
+  onSelect: (taskIds: string[]) => void;
 }
 
 export function PastWeeksHeader({
   pastWeekTasks,
   isExpanded,
   onToggle,
-  onSelectionStart,
+  isSelecting,
+  onSelect,
 }: PastWeeksHeaderProps): ReactElement {
   const move = useCurrentMove();
   const today = useToday();
   const daysLeft = useDaysLeft();
   const tasks = useTasks('moving');
   const runUndoableWrite = useUndoableWrite();
-  const hasOpenTasks = pastWeekTasks.some(isTaskOpen);
+  const openTaskIds = pastWeekTasks.filter(isTaskOpen).map(({ id }) => id);
+  const hasOpenTasks = openTaskIds.length > 0;
 
-  const rescheduleTasks = (): Promise<boolean> => {
+  const rescheduleTasks = async (): Promise<void> => {
     const overdueTasks = tasks.filter((task) => isTaskOverdue(task, today));
     const dayCount = countRescheduleDays(overdueTasks.length, daysLeft);
     const outcome = dayCount === 1 ? 'moved to today' : `spread over ${dayCount} days`;
-    return runUndoableWrite({
+    const isSaved = await runUndoableWrite({
       message: `${formatCount(overdueTasks.length, 'task')} ${outcome}`,
       apply: (writer) => saveOverdueTaskSchedules(writer, move.id, overdueTasks, daysLeft),
       revert: (writer) =>
         writer.updateRecord('move', move.id, { taskSchedules: move.taskSchedules }),
     });
+    if (isSaved) onToggle();
   };
 
   return (
     <View>
       <GroupToggle
         title="Catch-up"
-        summary={formatSummary(pastWeekTasks)}
+        summary={hasOpenTasks ? formatCount(openTaskIds.length, 'earlier task') : 'all done'}
         icon={hasOpenTasks ? 'clock' : 'check-circle'}
         tint={hasOpenTasks ? 'orange' : 'green'}
         isExpanded={isExpanded}
@@ -75,11 +72,11 @@ export function PastWeeksHeader({
           </Text>
           <View style={styles.actions}>
             <Button
-              label="Select"
+              label={isSelecting ? 'Select all' : 'Select'}
               icon="check-square"
               variant="secondary"
               size="compact"
-              onPress={onSelectionStart}
+              onPress={() => onSelect(isSelecting ? openTaskIds : [])}
               style={styles.action}
             />
             {daysLeft > 0 && (

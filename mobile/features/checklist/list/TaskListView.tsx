@@ -1,6 +1,7 @@
 import { formatCount, type Task, type TaskList } from '@boxturtle/domain';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import union from 'lodash/union';
 import { useRef, type ReactElement } from 'react';
 import { useSelection } from '../../../shared/hooks/useSelection';
 import { Button, SelectionBar } from '../../../shared/ui';
@@ -50,7 +51,8 @@ export function TaskListView({ list, state, ...listProps }: TaskListViewProps): 
             pastWeekTasks={item.tasks}
             isExpanded={state.arePastWeeksExpanded}
             onToggle={state.togglePastWeeks}
-            onSelectionStart={() => selectIds(selectedIds ?? [])}
+            isSelecting={selectedIds !== null}
+            onSelect={(taskIds) => selectIds(union(selectedIds, taskIds))}
           />
         );
       case 'hiddenHeader':
