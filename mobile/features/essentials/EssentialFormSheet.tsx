@@ -6,20 +6,12 @@ import {
   type EssentialItem,
 } from '@boxturtle/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { saveEssentialItem } from '../../repositories/essentialWrites';
 import { spacing } from '../../shared/theme';
-import {
-  Button,
-  Chip,
-  ChipGroup,
-  DiscardSheet,
-  FormTextField,
-  Section,
-  Sheet,
-} from '../../shared/ui';
+import { Button, Chip, ChipGroup, FormSheet, FormTextField, Section } from '../../shared/ui';
 import { useWrite } from '../common/useWrite';
 import { ESSENTIAL_CATEGORY_TILES } from './categoryTiles';
 
@@ -42,7 +34,6 @@ export function EssentialFormSheet({
   onClose,
 }: EssentialFormSheetProps): ReactElement {
   const runWrite = useWrite();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { name: item.name, category: item.category },
     resolver: yupResolver(essentialItemSchema),
@@ -63,17 +54,8 @@ export function EssentialFormSheet({
     if (await onDelete?.(item)) closeSheet();
   };
 
-  if (isConfirmingDiscard) {
-    return (
-      <DiscardSheet isOpen onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />
-    );
-  }
   return (
-    <Sheet
-      isOpen
-      title={title}
-      onClose={formState.isDirty ? () => setIsConfirmingDiscard(true) : closeSheet}
-    >
+    <FormSheet title={title} hasUnsavedChanges={formState.isDirty} onClose={closeSheet}>
       <FormTextField
         control={control}
         name="name"
@@ -102,7 +84,7 @@ export function EssentialFormSheet({
         )}
         <Button label="Save item" onPress={submitForm} style={styles.action} />
       </View>
-    </Sheet>
+    </FormSheet>
   );
 }
 

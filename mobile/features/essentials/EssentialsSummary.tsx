@@ -19,16 +19,18 @@ export function EssentialsSummary({
   const { movingDate } = useCurrentMove();
   const packByDate = getPackByDate(movingDate);
   const isComplete = packedCount === itemCount;
-  const isDue = !isComplete && today >= packByDate && today <= movingDate;
+  const isDue = !isComplete && today >= packByDate;
 
   return (
     <View style={styles.summary}>
-      <Banner
-        icon={isDue ? 'clock' : 'calendar'}
-        tint={isDue ? 'orange' : 'green'}
-        title={`Pack by ${formatDate(packByDate, 'weekdayMonthDay')}`}
-        message={isDue ? 'It’s time to pack this bag.' : 'Keep this bag off the truck.'}
-      />
+      {today <= movingDate && (
+        <Banner
+          icon={isDue ? 'clock' : 'calendar'}
+          tint={isDue ? 'orange' : 'green'}
+          title={`Pack by ${formatDate(packByDate, 'weekdayMonthDay')}`}
+          message={isDue ? 'It’s time to pack this bag.' : 'Keep this bag off the truck.'}
+        />
+      )}
       {itemCount > 0 && (
         <ProgressCard
           title={`${packedCount} of ${itemCount} packed`}

@@ -11,7 +11,7 @@ import { MOVE_TYPE_TILES } from '../moves/moveTypeAppearance';
 import { PremiumBanner } from '../premium/PremiumBanner';
 import { useRooms } from '../rooms/useRooms';
 import { MoveNameSheet } from './MoveNameSheet';
-import { MovingDateForm } from './MovingDateForm';
+import { MovingDateSheet } from './MovingDateSheet';
 import { useUpdateMove, type MoveEdits } from './useUpdateMove';
 
 function formatHousehold({ hasKids, hasPets, hasVehicle, hiresMovers }: Household): string {
@@ -93,9 +93,9 @@ export function MoveSection(): ReactElement {
       {sheetName === 'name' && (
         <MoveNameSheet name={move.name} onSubmit={submitSheet} onClose={closeSheet} />
       )}
-      <Sheet title="Moving date" isOpen={sheetName === 'date'} onClose={closeSheet}>
-        <MovingDateForm movingDate={move.movingDate} onSubmit={submitSheet} />
-      </Sheet>
+      {sheetName === 'date' && (
+        <MovingDateSheet movingDate={move.movingDate} onSubmit={submitSheet} onClose={closeSheet} />
+      )}
       <Sheet title="Household" isOpen={sheetName === 'household'} onClose={closeSheet}>
         <Text color="onSurfaceVariant">
           Your checklist updates right away. What you’ve checked off stays done.

@@ -35,6 +35,40 @@ it('saves one cost after a double press', async () => {
   expect(await readRecords('cost')).toMatchObject([{ estimatedCents: 4500, paidCents: 4500 }]);
 });
 
+it.each([
+  ['Security deposit', true],
+  ['Deposit for the movers', false],
+])('saves a new cost titled %p with refundable %p', async (title, refundable) => {
+  const { readRecords } = await openCosts([]);
+  await enterNewCost(title, '500');
+
+  await pressButton('Save');
+
+  await screen.findByText(/^Added to/);
+  expect(await readRecords('cost')).toMatchObject([{ refundable }]);
+});
+
+it('keeps a selected refundable value when the category changes', async () => {
+  await openCosts([]);
+  await pressButton('Add cost');
+  await pressByRole('switch', /^Refundable/);
+  await pressByRole('radio', 'Deposits');
+
+  await pressByRole('radio', 'Travel');
+
+  expect(screen.getByRole('switch', { name: /^Refundable/ })).toBeChecked();
+});
+
+it('asks before discarding an entered payment', async () => {
+  await openCosts([TRUCK]);
+  await pressButton(new RegExp(`^${TRUCK.title}`));
+  await enterPayment('50');
+
+  await pressButton('Dismiss');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 it('keeps a selected category when the title changes', async () => {
   await openCosts([]);
   await pressButton('Add cost');

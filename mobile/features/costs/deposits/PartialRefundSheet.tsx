@@ -1,7 +1,6 @@
 import { validateWithheld, type Cost } from '@boxturtle/domain';
 import type { ReactElement } from 'react';
-import { Sheet } from '../../../shared/ui';
-import { AmountForm } from '../AmountForm';
+import { AmountFormSheet } from '../AmountFormSheet';
 import { useCostActions } from '../useCostActions';
 import { useFormatAmount } from '../useFormatAmount';
 
@@ -26,14 +25,14 @@ export function PartialRefundSheet({ cost, onClose }: PartialRefundSheetProps): 
       : `So ${formatAmount(cost.paidCents - withheldCents)} came back to you`;
 
   return (
-    <Sheet title="How much did they keep?" isOpen onClose={onClose}>
-      <AmountForm
-        label="Amount they kept"
-        submitLabel="Save refund"
-        validateCents={(withheldCents) => validateWithheld(withheldCents, cost.paidCents)}
-        getHint={getHint}
-        onSubmit={saveRefund}
-      />
-    </Sheet>
+    <AmountFormSheet
+      title="How much did they keep?"
+      label="Amount they kept"
+      submitLabel="Save refund"
+      validateCents={(withheldCents) => validateWithheld(withheldCents, cost.paidCents)}
+      getHint={getHint}
+      onSubmit={saveRefund}
+      onClose={onClose}
+    />
   );
 }

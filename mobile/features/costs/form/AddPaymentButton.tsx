@@ -1,9 +1,9 @@
 import { getChangedFields, parseCostForm, validatePayment, type Cost } from '@boxturtle/domain';
 import { useState, type ReactElement } from 'react';
 import type { CostEdits } from '../../../repositories/costWrites';
-import { Chip, Sheet } from '../../../shared/ui';
+import { Chip } from '../../../shared/ui';
 import { usePremiumGuard } from '../../premium/usePremiumGuard';
-import { AmountForm } from '../AmountForm';
+import { AmountFormSheet } from '../AmountFormSheet';
 import { formatPaidOfEstimated } from '../costAppearance';
 import { useCostActions } from '../useCostActions';
 import { useCosts } from '../useCosts';
@@ -52,15 +52,17 @@ export function AddPaymentButton({ form, cost, onSaved }: AddPaymentButtonProps)
   return (
     <>
       <Chip label="Add payment" icon="plus" onPress={() => requireEditableMove(openSheet)} />
-      <Sheet title="Add a payment" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
-        <AmountForm
+      {isSheetOpen && (
+        <AmountFormSheet
+          title="Add a payment"
           label="Payment"
           submitLabel="Save payment"
           validateCents={(paymentCents) => validatePayment(paymentCents, paidCents)}
           getHint={getHint}
           onSubmit={savePayment}
+          onClose={() => setIsSheetOpen(false)}
         />
-      </Sheet>
+      )}
     </>
   );
 }

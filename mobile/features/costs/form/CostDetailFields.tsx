@@ -1,21 +1,39 @@
-import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../shared/theme';
 import { DateRow, RowGroup, SwitchRow } from '../../../shared/ui';
 import { AmountField } from '../AmountField';
 import type { CostForm } from './useCostForm';
 
-export function CostDetailFields({ form: { control } }: { form: CostForm }): ReactElement {
+interface CostDetailFieldsProps {
+  form: CostForm;
+  /** `refundable` is true for the deposits category until the user sets a switch. */
+  isInitiallyInferred: boolean;
+}
+
+export function CostDetailFields({
+  form,
+  isInitiallyInferred,
+}: CostDetailFieldsProps): ReactElement {
+  const { control, setValue } = form;
   const { field: refundable } = useController({ control, name: 'refundable' });
   const { field: refunded } = useController({ control, name: 'refunded' });
   const { field: date } = useController({ control, name: 'date' });
+  const [isInferred, setIsInferred] = useState(isInitiallyInferred);
+  const isDeposit = useWatch({ control, name: 'category' }) === 'deposits';
+
+  useEffect(() => {
+    if (isInferred) setValue('refundable', isDeposit);
+  }, [isInferred, isDeposit, setValue]);
 
   const setRefundable = (isRefundable: boolean): void => {
+    setIsInferred(false);
     refundable.onChange(isRefundable);
     if (!isRefundable) refunded.onChange(false);
   };
   const setRefunded = (isRefunded: boolean): void => {
+    setIsInferred(false);
     refunded.onChange(isRefunded);
     if (isRefunded) refundable.onChange(true);
   };

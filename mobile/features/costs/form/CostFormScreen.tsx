@@ -25,6 +25,7 @@ export function CostFormScreen({ route }: ScreenProps<'CostForm'>): ReactElement
   const [cost] = useState(() => costs.find(({ id }) => id === costId));
   const { form, saveCost } = useCostForm(cost, suggestion);
   const { discardSheet, closeScreen } = useDiscardGuard(form.formState.isDirty);
+  const isBlankForm = !cost && !suggestion;
   const hasSuggestedTitle = Boolean(suggestion?.title);
 
   const submitForm = form.handleSubmit(async (values) => {
@@ -60,8 +61,8 @@ export function CostFormScreen({ route }: ScreenProps<'CostForm'>): ReactElement
           <AddPaymentButton form={form} cost={cost} onSaved={closeScreen} />
         )}
       </CostAmountFields>
-      <CategoryField form={form} isInitiallyInferred={!cost && !suggestion} />
-      <CostDetailFields form={form} />
+      <CategoryField form={form} isInitiallyInferred={isBlankForm} />
+      <CostDetailFields form={form} isInitiallyInferred={isBlankForm} />
       {discardSheet}
     </ScreenLayout>
   );

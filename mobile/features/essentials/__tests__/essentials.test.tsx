@@ -22,9 +22,15 @@ async function deleteItem() {
 }
 
 it('shows the date two days before the move in the banner', async () => {
-  await renderEssentials({ movingDate: '2027-02-03' });
+  await renderEssentials({ movingDate: '2100-02-03' });
 
   expect(screen.getByText('Pack by Mon, Feb 1')).toBeOnTheScreen();
+});
+
+it('omits the banner after the moving date', async () => {
+  await renderEssentials({ movingDate: '2020-02-03' });
+
+  expect(screen.queryByText(/^Pack by/)).toBeNull();
 });
 
 it('stores one row for a default item when it is packed', async () => {

@@ -3,11 +3,12 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { object } from 'yup';
-import { Button } from '../../shared/ui';
+import { Button, FormSheet } from '../../shared/ui';
 import { AmountField } from './AmountField';
 import { useDecimalSeparator } from './useDecimalSeparator';
 
-interface AmountFormProps {
+interface AmountFormSheetProps {
+  title: string;
   label: string;
   submitLabel: string;
   validateCents: AmountValidator;
@@ -15,19 +16,22 @@ interface AmountFormProps {
   getHint: (cents: number | undefined) => string;
   /** Resolves to whether the amount was saved. */
   onSubmit: (cents: number) => Promise<boolean>;
+  onClose: () => void;
 }
 
-/** The content of a sheet that asks for one amount. It saves at most once. */
-export function AmountForm({
+/** Asks for one amount. It saves at most once. */
+export function AmountFormSheet({
+  title,
   label,
   submitLabel,
   validateCents,
   getHint,
   onSubmit,
-}: AmountFormProps): ReactElement {
+  onClose,
+}: AmountFormSheetProps): ReactElement {
   const separator = useDecimalSeparator();
   const isSubmittedRef = useRef(false);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     defaultValues: { amount: '' },
     resolver: yupResolver(object({ amount: createAmountSchema(separator, validateCents) })),
   });
@@ -42,7 +46,7 @@ export function AmountForm({
     })();
 
   return (
-    <>
+    <FormSheet title={title} hasUnsavedChanges={formState.isDirty} onClose={onClose}>
       <AmountField
         control={control}
         name="amount"
@@ -52,6 +56,6 @@ export function AmountForm({
         onSubmitEditing={submitForm}
       />
       <Button label={submitLabel} onPress={submitForm} />
-    </>
+    </FormSheet>
   );
 }

@@ -9,14 +9,15 @@ import {
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { Button, Text } from '../../shared/ui';
+import { Button, FormSheet, Text } from '../../shared/ui';
 import { useToday } from '../common/TodayProvider';
 import { MovingDateField } from '../moves/fields/MovingDateField';
 import type { MoveEdits } from './useUpdateMove';
 
-interface MovingDateFormProps {
+interface MovingDateSheetProps {
   movingDate: CalendarDate;
   onSubmit: (edits: MoveEdits) => Promise<void>;
+  onClose: () => void;
 }
 
 function formatDateChange(dayOffset: number): string {
@@ -25,10 +26,14 @@ function formatDateChange(dayOffset: number): string {
   return `Every task will be due ${formatCount(Math.abs(dayOffset), 'day')} ${direction}.`;
 }
 
-export function MovingDateForm({ movingDate, onSubmit }: MovingDateFormProps): ReactElement {
+export function MovingDateSheet({
+  movingDate,
+  onSubmit,
+  onClose,
+}: MovingDateSheetProps): ReactElement {
   const range = getExistingMoveDateRange(useToday());
   const [defaultValues] = useState({ movingDate });
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     mode: 'onChange',
     defaultValues,
     resolver: yupResolver(createMovingDateSchema(range)),
@@ -36,7 +41,7 @@ export function MovingDateForm({ movingDate, onSubmit }: MovingDateFormProps): R
   const { field, fieldState } = useController({ control, name: 'movingDate' });
   const submitForm = handleSubmit((values) => onSubmit(getChangedFields(defaultValues, values)));
   return (
-    <>
+    <FormSheet title="Moving date" hasUnsavedChanges={formState.isDirty} onClose={onClose}>
       <MovingDateField
         value={field.value}
         range={range}
@@ -48,6 +53,6 @@ export function MovingDateForm({ movingDate, onSubmit }: MovingDateFormProps): R
         checked off stays done.
       </Text>
       <Button label="Save" onPress={submitForm} />
-    </>
+    </FormSheet>
   );
 }
