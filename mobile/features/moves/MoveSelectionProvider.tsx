@@ -1,5 +1,12 @@
 import type { Move } from '@boxturtle/domain';
-import { createContext, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { useRequiredContext } from '../../shared/hooks/useRequiredContext';
 import { useAccountStorage } from '../common/useAccountStorage';
 import { useAllRecords } from '../common/useRecords';
@@ -49,6 +56,14 @@ export function MoveSelectionProvider({ children }: PropsWithChildren): ReactEle
     setActiveMoveId(moveId);
     setViewedMoveId(null);
   };
+
+  // A purchase activates the move that was open read-only.
+  const activateViewedMove = useEffectEvent(() => {
+    if (viewedMoveId !== null) setActiveMoveId(viewedMoveId);
+  });
+  useEffect(() => {
+    if (isPremium) activateViewedMove();
+  }, [isPremium]);
 
   const selection = {
     moves,

@@ -66,6 +66,19 @@ it('opens the other move read-only after expiry, without asking for the active m
   expect(screen.queryByText(CHOICE_TITLE)).not.toBeOnTheScreen();
 });
 
+it('activates the move that is open read-only when premium returns', async () => {
+  const { services, restartApp } = await renderApp({ isPremium: true });
+  await createSecondMove();
+  await act(() => services.billing.expirePremium());
+  await pressButton(/switch move$/);
+  await pressByRole('radio', /^Maple Street/);
+
+  await act(() => services.billing.grantPremium());
+  await restartApp();
+
+  expect(await findMoveButton('Maple Street')).toBeOnTheScreen();
+});
+
 it('asks a free user who receives a second move for the active one, once', async () => {
   const { restartApp } = await receiveSecondMove();
   await pressByRole('radio', /^Oak Lane/);
