@@ -16,7 +16,12 @@ export interface MoveOptionEdits extends Partial<Omit<MoveOptions, 'household'>>
   household?: Partial<Household>;
 }
 
-const COLLEGE_HOUSEHOLD: Household = { ...DEFAULT_HOUSEHOLD, hasKids: false, hasPets: false };
+const COLLEGE_HOUSEHOLD: Household = {
+  ...DEFAULT_HOUSEHOLD,
+  hasKids: false,
+  hasPets: false,
+  hiresMovers: false,
+};
 
 /** An option that is absent from `edits` takes the default of the selected `moveType`. */
 export function resolveMoveOptions(

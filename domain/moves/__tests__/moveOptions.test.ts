@@ -22,7 +22,7 @@ it('keeps an emptied room list', () => {
 
 it.each([
   ['apartment', { hasKids: true, hasPets: true, hasVehicle: true }],
-  ['college', { hasKids: false, hasPets: false, hasVehicle: true }],
+  ['college', { hasKids: false, hasPets: false, hasVehicle: true, hiresMovers: false }],
 ])('presets the household for moveType %s', (moveType, expected) => {
   expect(resolveMoveOptions({ moveType }, 'USD').household).toMatchObject(expected);
 });
