@@ -27,11 +27,16 @@ it('hides the toast when a sheet opens', async () => {
   expect(screen.queryByText('Task deleted', { includeHiddenElements: true })).toBeNull();
 });
 
-it('defers the reminder offer while a toast is visible', async () => {
-  await showUndoToast();
-
+it('hides the reminder offer while a toast is visible', async () => {
+  await renderApp();
   await pressByRole('checkbox', 'Give your landlord written notice');
+  await screen.findByText('Want a nudge when tasks are due?');
+  await pressButton(/^Read your lease/);
 
-  await screen.findByText(/^1 of \d+$/);
-  expect(screen.queryByText('Want a nudge when tasks are due?')).toBeNull();
+  await pressButton('Hide task');
+
+  await screen.findByText('1 task hidden');
+  expect(
+    screen.queryByText('Want a nudge when tasks are due?', { includeHiddenElements: true }),
+  ).toBeNull();
 });

@@ -28,10 +28,10 @@ const ROOM = buildRoom();
 const BOX = buildBox({ roomId: ROOM.id, number: 7, items: ['coffee maker'] });
 const PHOTO = buildBoxPhoto({ boxId: BOX.id });
 
-async function renderSignedInApp({ records, syncResponse } = {}) {
+async function renderSignedInApp({ syncResponse, ...options } = {}) {
   const { services, api } = await createSignedInServices();
   if (syncResponse) api.setResponse('POST /sync', syncResponse);
-  return { api, ...(await renderApp({ services, records })) };
+  return { api, ...(await renderApp({ services, ...options })) };
 }
 
 async function renderSettings(options) {
@@ -64,7 +64,7 @@ describe('a pulled change', () => {
   });
 
   it('is announced when it is a second move', async () => {
-    const { api } = await renderSignedInApp();
+    const { api } = await renderSignedInApp({ isPremium: true });
 
     await pullOnForeground(api, { move: [buildMove({ id: 'move-2', name: 'Oak Avenue' })] });
 
