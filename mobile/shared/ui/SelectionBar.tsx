@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
 import { useBackButton } from '../hooks/useBackButton';
 import { createThemedStyles, GUTTER, spacing } from '../theme';
 import { IconButton } from './IconButton';
@@ -19,6 +19,8 @@ export function SelectionBar({
 }: SelectionBarProps): ReactElement {
   const styles = useStyles();
   useBackButton(useIsFocused(), onCancel);
+  // The keyboard of a search field would cover the bar.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <View style={styles.bar}>
       <View style={styles.count}>
@@ -45,5 +47,11 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   count: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
-  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  actions: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
 }));

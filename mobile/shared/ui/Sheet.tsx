@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../hooks/useBackButton';
 import { createThemedStyles, GUTTER, radii, spacing } from '../theme';
 import { IconButton } from './IconButton';
+import { useRegisterOpenSheet } from './SheetProvider';
 import { Text } from './Text';
 import { ToastDismissal } from './Toast';
 
@@ -30,7 +31,16 @@ const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const SHEET_ANIMATION = { duration: 220 };
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    />
+  );
 }
 
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
@@ -52,6 +62,7 @@ function PresentedSheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   useBackButton(true, onClose);
+  useRegisterOpenSheet();
 
   useEffect(() => {
     const modal = modalRef.current;
