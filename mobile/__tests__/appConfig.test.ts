@@ -29,3 +29,7 @@ it.each(['http://api.example.com', 'api.example.com', 'https://', ' https://api.
 it('includes the settings in iOS backups, like the databases', () => {
   expect(config.ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
 });
+
+it('keeps the layout left to right on a device with a right-to-left language', () => {
+  expect(config.plugins).toContainEqual(['expo-localization', { supportsRTL: false }]);
+});
