@@ -52,7 +52,7 @@ function renderLayout({ children }: PropsWithChildren): ReactElement {
 }
 
 /** These screens can open as a result of the action that the toast reports. */
-const TOAST_PRESERVING_ROUTES = ['Home', 'Welcome', 'Paywall'];
+const TOAST_PRESERVING_ROUTES = ['Home', 'Welcome'];
 
 function renderScreenLayout({
   route,

@@ -1,5 +1,5 @@
 import { buildSampleMove } from '../../../dev/samples/sampleMove';
-import { enterText, pressButton } from '../../support/interactions';
+import { enterText, openTab, pressButton } from '../../support/interactions';
 import { generateEmail, signIn } from '../../support/signIn';
 import { openSettings, signInFromWelcome, submitEmail } from '../../support/signInScreen';
 
@@ -52,7 +52,14 @@ export default [
       await page.getByText('You’re signed in').waitFor();
     },
   },
-  { name: 'synced', navigate: (page) => openSyncSection(page) },
+  {
+    name: 'synced',
+    navigate: async (page) => {
+      await signIn(page);
+      await openTab(page, 'More');
+      await pressButton(page, /^Your account/);
+    },
+  },
   {
     name: 'rejected-change',
     records: buildMoveWithOversizedBox(),

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing } from '../../shared/theme';
-import { MessageView } from '../../shared/ui';
+import { MessageView, TOAST_CLEARANCE } from '../../shared/ui';
 import { CountdownHeader } from '../home/CountdownHeader';
 import { SummaryBar } from '../home/SummaryBar';
 import { ReadOnlyBanner } from '../moves/ReadOnlyBanner';
@@ -67,7 +67,7 @@ export function ChecklistScreen(): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { paddingBottom: spacing.xl },
+  content: { paddingBottom: TOAST_CLEARANCE },
   statusBarBackground: {
     position: 'absolute',
     top: 0,

@@ -21,7 +21,7 @@ export function useWrite(): (operation: WriteOperation) => Promise<boolean> {
   const openPaywall = useOpenPaywall();
   const reportError = useReportError();
 
-  // An Undo or a deferred action can run after `isPremium` or `activeMoveId` has changed.
+  // An action that `usePremiumGuard` deferred runs after `isPremium` has changed.
   return useLatestCallback(async (operation: WriteOperation) => {
     try {
       await recordStore.runTransaction((transaction) =>

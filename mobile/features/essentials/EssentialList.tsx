@@ -8,8 +8,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../shared/theme';
-import { Button, MessageView } from '../../shared/ui';
+import { Button, MessageView, TOAST_CLEARANCE } from '../../shared/ui';
 import { EssentialCategoryHeading } from './EssentialCategoryHeading';
 import { EssentialRow } from './EssentialRow';
 import { EssentialsSummary } from './EssentialsSummary';
@@ -92,5 +91,5 @@ export function EssentialList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.xl },
+  content: { paddingBottom: TOAST_CLEARANCE },
 });

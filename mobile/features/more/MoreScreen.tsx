@@ -1,8 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { GUTTER, spacing } from '../../shared/theme';
-import { Icon, ListRow, RowGroup, Section } from '../../shared/ui';
+import { GUTTER } from '../../shared/theme';
+import { Icon, ListRow, RowGroup, Section, TOAST_CLEARANCE } from '../../shared/ui';
 import { useStackNavigation } from '../common/routes';
 import { TabScreenLayout } from '../home/TabScreenLayout';
 import { useCurrentMove } from '../moves/MoveSelectionProvider';
@@ -52,5 +52,5 @@ export function MoreScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 20, paddingHorizontal: GUTTER, paddingBottom: spacing.xl },
+  content: { gap: 20, paddingHorizontal: GUTTER, paddingBottom: TOAST_CLEARANCE },
 });

@@ -1,4 +1,4 @@
-import { formatCount, type Room } from '@boxturtle/domain';
+import { type Room } from '@boxturtle/domain';
 import type { ReactElement } from 'react';
 import { ListRow, RowGroup, Sheet, Text } from '../../shared/ui';
 import { ROOM_TYPE_ICONS } from './roomTypeIcons';
@@ -24,7 +24,7 @@ export function RoomDeletionSheet({
   return (
     <Sheet
       isOpen
-      title={`Where should ${formatCount(boxCount, 'box', 'boxes')} go?`}
+      title={`Where should its ${boxCount === 1 ? 'box' : `${boxCount} boxes`} go?`}
       onClose={onClose}
     >
       <Text color="onSurfaceVariant">

@@ -20,7 +20,7 @@ export function DeleteMoveRow(): ReactElement {
   const deleteMove = async (): Promise<void> => {
     const nextMove = move === activeMove ? sortMoves(without(moves, move), today)[0] : activeMove;
     if (!(await runWrite((writer) => writer.deleteRecord('move', move.id)))) return;
-    showToast({ message: `${move.name} deleted` });
+    showToast({ message: `“${move.name}” deleted` });
     // Without a move, the root stack replaces every screen with Welcome.
     if (!nextMove) return;
     activateMove(nextMove.id);
@@ -37,7 +37,7 @@ export function DeleteMoveRow(): ReactElement {
         onPress={() => setSheetMoveId(move.id)}
       />
       <ConfirmationSheet
-        title={`Delete ${move.name}?`}
+        title={`Delete “${move.name}”?`}
         message="Its checklist, boxes, photos and costs will be deleted here and on any device you sync with. This can’t be undone."
         confirmLabel="Delete move"
         cancelLabel="Keep it"

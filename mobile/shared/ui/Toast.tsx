@@ -29,6 +29,8 @@ const MESSAGE_TIMEOUT_MS = 4000;
 const UNDO_TIMEOUT_MS = 7000;
 /** Clears the tab bar with its summary bar, and a screen's footer button. */
 const BOTTOM_OFFSET = 108;
+/** The bottom padding that lets the last row of a tab's list scroll above the toast. */
+export const TOAST_CLEARANCE = 64;
 
 /** Returns a function that shows `toast` in place of the current one. */
 export function useShowToast(): (toast: Toast) => void {

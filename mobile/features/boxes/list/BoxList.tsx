@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelection } from '../../../shared/hooks/useSelection';
 import { GUTTER, spacing } from '../../../shared/theme';
-import { SearchField } from '../../../shared/ui';
+import { SearchField, TOAST_CLEARANCE } from '../../../shared/ui';
 import { RoomFilter } from '../../rooms/RoomFilter';
 import { BoxListToolbar } from './BoxListToolbar';
 import { BoxRow } from './BoxRow';
@@ -99,6 +99,5 @@ export function BoxList({ moveId, boxes, filter }: BoxListProps): ReactElement {
 
 const styles = StyleSheet.create({
   searchField: { marginHorizontal: GUTTER, marginBottom: spacing.sm },
-  // Keeps the last row, which is the newest box, above the toast that confirms its save.
-  listContent: { paddingBottom: 64 },
+  listContent: { paddingBottom: TOAST_CLEARANCE },
 });

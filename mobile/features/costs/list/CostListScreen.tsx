@@ -12,7 +12,13 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER, spacing } from '../../../shared/theme';
-import { Button, IconButton, MessageView, SegmentedControl } from '../../../shared/ui';
+import {
+  Button,
+  IconButton,
+  MessageView,
+  SegmentedControl,
+  TOAST_CLEARANCE,
+} from '../../../shared/ui';
 import { useStackNavigation } from '../../common/routes';
 import { TabScreenLayout } from '../../home/TabScreenLayout';
 import { useIsPremium } from '../../premium/EntitlementProvider';
@@ -124,6 +130,6 @@ export function CostListScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.xl },
+  content: { paddingBottom: TOAST_CLEARANCE },
   header: { gap: spacing.md, paddingHorizontal: GUTTER },
 });

@@ -13,7 +13,7 @@ const DEFAULT_HEADING: PaywallHeading = {
 const FEATURE_HEADINGS: Record<PremiumFeature, PaywallHeading> = {
   boxes: {
     headline: 'Room for every box',
-    reason: `You’ve filled all ${FREE_LIMITS.boxes} free boxes.`,
+    reason: `Your boxes are saved. The free plan stops at ${FREE_LIMITS.boxes}.`,
   },
   costs: {
     headline: 'Count every cost',
