@@ -1,5 +1,5 @@
 import max from 'lodash/max';
-import { normalizeDigits } from '../search';
+import { normalizeDigits } from '../text';
 
 export const MAX_BOX_NUMBER = 99_999;
 

@@ -1,4 +1,3 @@
 export * from './highlightMatches';
-export * from './normalizeDigits';
 export * from './normalizeSearchText';
 export * from './searchTerms';

@@ -1,5 +1,5 @@
 import deburr from 'lodash/deburr';
-import { normalizeDigits } from './normalizeDigits';
+import { normalizeDigits } from '../text';
 
 /**
  * Marks that writers omit: accents, Hebrew and Arabic vowel points, the tatweel and the nukta.

@@ -1,2 +1,3 @@
 export * from './formatCount';
+export * from './normalizeDigits';
 export * from './textSchemas';
