@@ -2,7 +2,7 @@ import type { SqlValue } from '../../mobile/repositories/sqlConnection';
 import type { DatabaseDriver } from '../../mobile/services/database/databaseDriver';
 
 type WorkerRequest =
-  | { type: 'open' | 'close' | 'delete'; name: string }
+  | { type: 'open' | 'close'; name: string }
   | { type: 'execute'; name: string; sql: string; parameters: SqlValue[] };
 
 type WorkerResponse<Result> = { result: Result } | { errorMessage: string };
@@ -20,7 +20,6 @@ export function createBrowserDatabaseDriver(): DatabaseDriver {
         close: () => sendRequest(worker, { type: 'close', name }),
       };
     },
-    deleteDatabase: (name) => sendRequest(worker, { type: 'delete', name }),
   };
 }
 

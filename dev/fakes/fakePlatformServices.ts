@@ -8,10 +8,9 @@ import { createFakePrinting, type FakePrinting } from './fakePrinting';
 import { createFakeScanner, type FakeScanner } from './fakeScanner';
 import { createFakeSharing, type FakeSharing } from './fakeSharing';
 import { createMemoryStorage } from './memoryStorage';
-import { createNodeDatabaseDriver, type NodeDatabaseDriver } from './nodeDatabaseDriver';
+import { createNodeDatabaseDriver } from './nodeDatabaseDriver';
 
 export interface FakePlatformServices extends PlatformServices {
-  databaseDriver: NodeDatabaseDriver;
   /** Controls the storages that `openPhotoStorage` returns. */
   photoFileSystem: FakePhotoFileSystem;
   photoPicker: FakePhotoPicker;

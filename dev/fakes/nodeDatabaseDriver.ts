@@ -2,12 +2,8 @@ import Database from 'better-sqlite3';
 import type { SqlConnection, SqlValue } from '../../mobile/repositories/sqlConnection';
 import type { DatabaseDriver } from '../../mobile/services/database/databaseDriver';
 
-export interface NodeDatabaseDriver extends DatabaseDriver {
-  listDatabaseNames(): string[];
-}
-
 /** Creates in-memory databases that keep their data across `close` for the life of the driver. */
-export function createNodeDatabaseDriver(): NodeDatabaseDriver {
+export function createNodeDatabaseDriver(): DatabaseDriver {
   const databases = new Map<string, Database.Database>();
 
   return {
@@ -16,11 +12,6 @@ export function createNodeDatabaseDriver(): NodeDatabaseDriver {
       databases.set(name, database);
       return createConnection(database);
     },
-    async deleteDatabase(name) {
-      databases.get(name)?.close();
-      databases.delete(name);
-    },
-    listDatabaseNames: () => [...databases.keys()],
   };
 }
 

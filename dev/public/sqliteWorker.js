@@ -78,10 +78,6 @@ const REQUEST_HANDLERS = {
   close({ name }) {
     databases.get(name).close();
   },
-  delete({ name }, pool) {
-    pool.unlink(`/${name}`);
-    pool.unlink(`/${name}-wal`);
-  },
 };
 
 const poolPromise = installPool();

@@ -3,6 +3,4 @@ import type { SqlConnection } from '../../repositories/sqlConnection';
 export interface DatabaseDriver {
   /** Creates the database when none has `name`. */
   openDatabase(name: string): Promise<SqlConnection>;
-  /** The database must be closed. */
-  deleteDatabase(name: string): Promise<void>;
 }

@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync } from 'expo-sqlite';
 import type { SqlConnection } from '../../repositories/sqlConnection';
 import type { DatabaseDriver } from './databaseDriver';
 import { createStatementCache } from './statementCache';
 
-export const phoneDatabaseDriver: DatabaseDriver = { openDatabase, deleteDatabase };
+export const phoneDatabaseDriver: DatabaseDriver = { openDatabase };
 
 async function openDatabase(name: string): Promise<SqlConnection> {
   // The default also finalizes FTS5's internal statements, which crashes the app on close:
@@ -29,12 +29,4 @@ async function openDatabase(name: string): Promise<SqlConnection> {
         await database.closeAsync();
       }),
   };
-}
-
-async function deleteDatabase(name: string): Promise<void> {
-  // `deleteDatabaseAsync` rejects for a missing file and ignores a write-ahead log. Opening
-  // creates the first, and closing removes the second.
-  const connection = await openDatabase(name);
-  await connection.close();
-  await deleteDatabaseAsync(name);
 }

@@ -1,9 +1,9 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync } from 'expo-sqlite';
 import range from 'lodash/range';
 import { createNodeDatabaseDriver } from '../../../../dev/fakes/nodeDatabaseDriver';
 import { phoneDatabaseDriver } from '../phoneDatabaseDriver';
 
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(), deleteDatabaseAsync: jest.fn() }));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
 /** Like expo-sqlite's, each statement has one cursor and repeats its last error when finalized. */
 async function mockNativeDatabase() {
@@ -105,10 +105,4 @@ it('finalizes every statement on close', async () => {
   await connection.close();
 
   expect(nativeDatabase.openStatements.size).toBe(0);
-});
-
-it('deletes a database by name', async () => {
-  await phoneDatabaseDriver.deleteDatabase('local.db');
-
-  expect(deleteDatabaseAsync).toHaveBeenCalledWith('local.db');
 });
