@@ -1,4 +1,4 @@
-import { object, string, type InferType } from 'yup';
+import { object, string } from 'yup';
 import { createTextSchema } from '../text';
 import { ESSENTIAL_CATEGORIES } from './essentialItem';
 
@@ -8,5 +8,3 @@ export const essentialItemSchema = object({
   name: createTextSchema(MAX_ESSENTIAL_NAME_LENGTH).required('Give the item a name'),
   category: string().oneOf(ESSENTIAL_CATEGORIES).required(),
 });
-
-export type EssentialItemValues = InferType<typeof essentialItemSchema>;

@@ -1,7 +1,7 @@
 import { getNextBoxStatus, hasReachedBoxStatus, type BoxStatus } from './boxStatus';
 import { hasUnloadingStarted } from './unloadingReport';
 
-export const SCAN_TARGET_STATUSES = ['loaded', 'unloaded', 'inRoom', 'unpacked'] as const;
+const SCAN_TARGET_STATUSES = ['loaded', 'unloaded', 'inRoom', 'unpacked'] as const;
 export type ScanTargetStatus = (typeof SCAN_TARGET_STATUSES)[number];
 
 export type ScanOutcome = 'advanced' | 'repeated' | 'skipped';

@@ -27,7 +27,7 @@ export interface Entitlement extends EntitlementStatus {
 }
 
 /** A subscription usually renews at `expiresAt`, which an offline device cannot observe. */
-export const OFFLINE_GRACE_PERIOD_DAYS = 30;
+const OFFLINE_GRACE_PERIOD_DAYS = 30;
 
 /** A null `expiresAt` never expires: only a successful check can end that entitlement. */
 export function isEntitlementActive(

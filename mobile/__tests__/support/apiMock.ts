@@ -40,7 +40,7 @@ const DEFAULT_RESPONSES = {
 };
 
 /** Replaces the axios adapter, so that no request leaves the process. */
-export function installApiMock() {
+function installApiMock() {
   const responsesByRoute = { ...DEFAULT_RESPONSES };
   const requests = [];
 

@@ -13,7 +13,7 @@ interface BoxTileProps {
   size?: number;
 }
 
-export const BOX_TILE_SIZE = 52;
+const BOX_TILE_SIZE = 52;
 
 /** Decorative: the enclosing control names the box and its room. */
 export function BoxTile({ number, roomColor, size = BOX_TILE_SIZE }: BoxTileProps): ReactElement {

@@ -3,7 +3,7 @@ import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { SCENE_COLORS, useColors, useResolvedColorScheme, type SceneColors } from '../theme';
 
 export const LANDSCAPE_WIDTH = 390;
-export const LANDSCAPE_HEIGHT = 146;
+const LANDSCAPE_HEIGHT = 146;
 
 export interface LandscapeDetails {
   hasTruck?: boolean;
