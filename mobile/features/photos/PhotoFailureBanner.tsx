@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
+import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
 import { Banner, Button } from '../../shared/ui';
 import { useServices } from '../common/useServices';
 import { PHOTO_FAILURES, type PhotoFailure } from './photoFailures';
@@ -8,9 +8,7 @@ export function PhotoFailureBanner({ failure }: { failure: PhotoFailure }): Reac
   const { device } = useServices();
   const { title, message } = PHOTO_FAILURES[failure];
   const isDenied = failure === 'cameraDenied' || failure === 'libraryDenied';
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Banner

@@ -1,5 +1,5 @@
-import { useEffect, type ComponentProps, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
 import { Banner } from '../../shared/ui';
 import type { PurchaseOutcome } from './usePurchase';
 
@@ -39,8 +39,6 @@ interface PurchaseNoticeProps {
 
 export function PurchaseNotice({ outcome }: PurchaseNoticeProps): ReactElement | null {
   const notice = outcome ? NOTICES[outcome] : null;
-  useEffect(() => {
-    if (notice) AccessibilityInfo.announceForAccessibility(notice.title);
-  }, [notice]);
+  useAnnouncement(notice?.title);
   return notice && <Banner {...notice} />;
 }

@@ -1,5 +1,6 @@
-import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../shared/hooks/useAnnouncement';
 import { spacing, type ColorName } from '../../shared/theme';
 import { Card, Text } from '../../shared/ui';
 
@@ -23,10 +24,7 @@ export function ScanCard({
   trailing,
   children,
 }: ScanCardProps): ReactElement {
-  const announcedText = announcement ?? `${title}. ${message}`;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcedText);
-  }, [announcedText]);
+  useAnnouncement(announcement ?? `${title}. ${message}`);
 
   return (
     <Card style={styles.card}>

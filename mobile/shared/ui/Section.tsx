@@ -1,5 +1,6 @@
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { spacing } from '../theme';
 import { Text, type TextProps } from './Text';
 
@@ -17,9 +18,7 @@ export function SectionLabel({ style, ...props }: TextProps): ReactElement {
 
 /** An inline validation message. Renders nothing without `message`. */
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

@@ -1,6 +1,7 @@
 import type { BoxFields } from '@boxturtle/domain';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { spacing } from '../../../shared/theme';
 import { Icon, Text } from '../../../shared/ui';
 import { describeSavedBox } from './describeSavedBox';
@@ -9,9 +10,7 @@ import { describeSavedBox } from './describeSavedBox';
 export function SavedBoxNotice({ box }: { box: BoxFields }): ReactElement {
   const { message, icon } = describeSavedBox(box);
   const color = box.items.length === 0 ? 'warning' : 'accent';
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View style={styles.notice}>
