@@ -2,7 +2,7 @@ import { ESSENTIAL_CATEGORY_LABELS, type EssentialCategory } from '@boxturtle/do
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER, spacing } from '../../shared/theme';
-import { Icon, IconButton, IconTile, Text } from '../../shared/ui';
+import { CompletionCount, IconButton, IconTile, Text } from '../../shared/ui';
 import { ESSENTIAL_CATEGORY_TILES } from './categoryTiles';
 
 interface EssentialCategoryHeadingProps {
@@ -19,24 +19,13 @@ export function EssentialCategoryHeading({
   onAdd,
 }: EssentialCategoryHeadingProps): ReactElement {
   const label = ESSENTIAL_CATEGORY_LABELS[category];
-  const isComplete = packedCount === itemCount;
-  const countColor = isComplete ? 'accent' : 'onSurfaceVariant';
   return (
     <View style={styles.heading}>
       <IconTile {...ESSENTIAL_CATEGORY_TILES[category]} />
       <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.5} style={styles.title}>
         {label}
       </Text>
-      {isComplete && <Icon name="award" size={16} color="accent" />}
-      <Text
-        variant="label"
-        weight="semibold"
-        color={countColor}
-        isTabular
-        maxFontSizeMultiplier={1.4}
-      >
-        {packedCount} of {itemCount}
-      </Text>
+      <CompletionCount doneCount={packedCount} totalCount={itemCount} maxFontSizeMultiplier={1.4} />
       <IconButton
         icon="plus"
         label={`Add to ${label}`}

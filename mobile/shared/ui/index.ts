@@ -7,6 +7,7 @@ export * from './Checkbox';
 export * from './Chip';
 export * from './ChipGroup';
 export * from './ColorDot';
+export * from './CompletionCount';
 export * from './ConfirmationSheet';
 export * from './DateRow';
 export * from './DateSheet';

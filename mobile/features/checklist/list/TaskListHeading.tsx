@@ -2,7 +2,7 @@ import type { TaskProgress } from '@boxturtle/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER, spacing } from '../../../shared/theme';
-import { Icon, Text } from '../../../shared/ui';
+import { CompletionCount, Text } from '../../../shared/ui';
 
 export interface TaskListHeadingProps {
   title: string;
@@ -15,7 +15,6 @@ export function TaskListHeading({
   progress,
   isCurrent,
 }: TaskListHeadingProps): ReactElement {
-  const isComplete = progress.percentDone === 100;
   return (
     <View style={styles.heading}>
       <Text
@@ -27,15 +26,7 @@ export function TaskListHeading({
       >
         {title}
       </Text>
-      {isComplete && <Icon name="award" size={16} color="accent" />}
-      <Text
-        variant="label"
-        weight="semibold"
-        color={isComplete ? 'accent' : 'onSurfaceVariant'}
-        isTabular
-      >
-        {progress.doneCount} of {progress.taskCount}
-      </Text>
+      <CompletionCount doneCount={progress.doneCount} totalCount={progress.taskCount} />
     </View>
   );
 }
