@@ -1,5 +1,9 @@
-import { formatCount, FREE_LIMITS, type Box } from '@boxturtle/domain';
-import sumBy from 'lodash/sumBy';
+import {
+  calculateInventoryTotals,
+  formatCount,
+  FREE_LIMITS,
+  type BoxDetails,
+} from '@boxturtle/domain';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button, IconButton, MessageView } from '../../shared/ui';
@@ -13,12 +17,12 @@ import { BoxList } from './list/BoxList';
 import { useBoxFilter } from './list/useBoxFilter';
 import { useBoxes } from './useBoxes';
 
-function formatSubtitle(boxCount: number, boxes: Box[], isPremium: boolean): string {
+function formatSubtitle(boxCount: number, boxes: BoxDetails[], isPremium: boolean): string {
   if (!isPremium && boxCount <= FREE_LIMITS.boxes) {
     return `${boxCount} of ${FREE_LIMITS.boxes} free boxes`;
   }
   const boxCountText = formatCount(boxCount, 'box', 'boxes');
-  const itemCount = sumBy(boxes, (box) => box.items.length);
+  const { itemCount } = calculateInventoryTotals(boxes);
   return itemCount === 0 ? boxCountText : `${boxCountText} · ${formatCount(itemCount, 'item')}`;
 }
 

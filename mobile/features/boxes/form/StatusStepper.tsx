@@ -3,6 +3,7 @@ import {
   BOX_STATUSES,
   getNextBoxStatus,
   getPreviousBoxStatus,
+  hasReachedBoxStatus,
   type BoxFormValues,
   type BoxStatus,
 } from '@boxturtle/domain';
@@ -39,10 +40,10 @@ export function StatusStepper({ control }: { control: Control<BoxFormValues> }):
             {BOX_STATUS_LABELS[status]}
           </Text>
           <View style={styles.steps}>
-            {BOX_STATUSES.map((step, index) => (
+            {BOX_STATUSES.map((step) => (
               <View
                 key={step}
-                style={[styles.step, index <= BOX_STATUSES.indexOf(status) && styles.reachedStep]}
+                style={[styles.step, hasReachedBoxStatus(status, step) && styles.reachedStep]}
               />
             ))}
           </View>

@@ -2,6 +2,7 @@ import type { Task } from '@boxturtle/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLastDefinedValue } from '../../../shared/hooks/useLastDefinedValue';
+import { useOptimisticChecked } from '../../../shared/hooks/useOptimisticChecked';
 import { spacing } from '../../../shared/theme';
 import {
   Button,
@@ -19,7 +20,6 @@ import { useDeleteRecords } from '../../common/useUndoableWrite';
 import { useMoveSelection } from '../../moves/MoveSelectionProvider';
 import { useDaysLeft } from '../../moves/useDaysLeft';
 import { formatDoneText, getPriorityLabel } from '../taskAppearance';
-import { useOptimisticDone } from '../useOptimisticDone';
 import { useTaskActions } from '../useTaskActions';
 import { useTask } from '../useTasks';
 import { TaskAdvice } from './TaskAdvice';
@@ -34,7 +34,9 @@ function TaskDetail({ task }: { task: Task }): ReactElement {
   const { isReadOnly } = useMoveSelection();
   const actions = useTaskActions(task.list);
   const deleteTasks = useDeleteRecords('task');
-  const [isDone, setIsDone] = useOptimisticDone(task, actions.setTaskDone);
+  const [isDone, setIsDone] = useOptimisticChecked(task.id, task.done, (done) =>
+    actions.setTaskDone(task, done),
+  );
   const notes = useTaskNotes(task);
   const { discardSheet, closeScreen } = useDiscardGuard(notes.error !== undefined);
   const priorityLabel = getPriorityLabel(task, daysLeft);

@@ -2,6 +2,7 @@ import type { Task } from '@boxturtle/domain';
 import isEqual from 'lodash/isEqual';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useOptimisticChecked } from '../../../shared/hooks/useOptimisticChecked';
 import { GUTTER, spacing } from '../../../shared/theme';
 import {
   Checkbox,
@@ -16,7 +17,6 @@ import { useStackNavigation } from '../../common/routes';
 import { useToday } from '../../common/TodayProvider';
 import { useDaysLeft } from '../../moves/useDaysLeft';
 import { getTaskTile, listTaskDetails } from '../taskAppearance';
-import { useOptimisticDone } from '../useOptimisticDone';
 import type { TaskActions } from '../useTaskActions';
 import { TaskRowText } from './TaskRowText';
 
@@ -40,7 +40,9 @@ function TaskRowView({
   const navigation = useStackNavigation();
   const today = useToday();
   const daysLeft = useDaysLeft();
-  const [isDone, setIsDone] = useOptimisticDone(task, actions.setTaskDone);
+  const [isDone, setIsDone] = useOptimisticChecked(task.id, task.done, (done) =>
+    actions.setTaskDone(task, done),
+  );
   const displayedTask = { ...task, done: isDone };
   const details = listTaskDetails(displayedTask, today, daysLeft);
   const isSelecting = isSelected !== undefined;
