@@ -1,7 +1,7 @@
-import { execSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
+import { findChromium } from '../automation/findChromium';
 
 interface AppImage {
   fileName: string;
@@ -55,8 +55,7 @@ const APP_IMAGES: AppImage[] = [
 ];
 
 async function renderAppImages(): Promise<void> {
-  const executablePath = execSync('command -v chromium', { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   for (const { fileName, size, content } of APP_IMAGES) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(`<body style="margin: 0"><svg viewBox="0 0 1024 1024">${content}</svg>`);
