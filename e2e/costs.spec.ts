@@ -4,7 +4,7 @@ import { buildMove } from '../dev/samples/recordBuilders';
 import { buildSampleMove } from '../dev/samples/sampleMove';
 import { enterText, openTab, pressButton } from './support/interactions';
 
-/** A mouse drag would end in a click, which opens the row. */
+/** Uses the DevTools protocol, because `page.touchscreen` supports only taps. */
 async function swipeRightByTouch(page, locator) {
   await locator.hover();
   const { x, y } = await locator.boundingBox();

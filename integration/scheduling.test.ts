@@ -127,7 +127,7 @@ it.each([
   [1, 1000, 2000],
   [3, 4000, 8000],
   [2000, 60_000, 120_000],
-])('spreads the delay after %i failures from %i to %i ms', (failureCount, minimum, maximum) => {
+])('randomizes the delay after %i failures from %i to %i ms', (failureCount, minimum, maximum) => {
   const delays = times(100, () => calculateRetryDelay(failureCount, 120_000));
 
   expect(Math.min(...delays)).toBeGreaterThanOrEqual(minimum);

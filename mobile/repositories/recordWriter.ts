@@ -64,7 +64,7 @@ export class RecordWriter {
 
   /**
    * Reverts a delete. The free limits apply only when the result would exceed `countBeforeDelete`,
-   * so a user who is over a limit after a lapse can still undo.
+   * so a user who is over a limit after premium expires can still undo.
    */
   async restoreRecords(
     recordType: RecordType,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button, MessageView, ScreenLayout } from '../../shared/ui';
 import { useOpenPaywall } from '../premium/useOpenPaywall';
 
-/** Replaces the board and its scanner after a lapse, which hides box statuses but keeps them. */
+/** Replaces the board and its scanner without premium. Box statuses stay stored. */
 export function MoveDayLockedScreen(): ReactElement {
   const openPaywall = useOpenPaywall();
   return (

@@ -9,7 +9,7 @@ interface PremiumBannerProps {
   message: string;
 }
 
-/** Tops a premium screen that stays readable after a lapse. Renders nothing with premium. */
+/** The notice on a screen that stays readable after premium expires. Null with premium. */
 export function PremiumBanner({ feature, message }: PremiumBannerProps): ReactElement | null {
   const isPremium = useIsPremium();
   const openPaywall = useOpenPaywall();

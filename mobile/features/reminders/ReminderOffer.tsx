@@ -9,7 +9,7 @@ import { NotificationsDeniedBanner } from './NotificationsDeniedBanner';
 import { REMINDER_MINUTE_SETTING, REMINDER_OFFER_SETTING } from './reminderSettings';
 import { useEnableReminders } from './useEnableReminders';
 
-/** On a small screen the offer covers the row just pressed, so it waits for the user to let go. */
+/** Without a delay, the offer would cover the pressed row on a small screen. */
 const OFFER_DELAY_MS = 1200;
 
 /** Renders below the checklist, so that its appearance does not move the rows. */

@@ -31,7 +31,7 @@ function acceptTap(tap: Tap): boolean {
 
 /**
  * Returns handlers that call `onPress`, except for the second tap of a double tap whose first tap
- * pressed another control, as when a screen closes or the next row moves under the finger.
+ * pressed another control, as when a screen closes or the next row moves to the same coordinates.
  */
 export function useDoubleTapGuard(onPress: TouchHandler | null | undefined): {
   onPressIn: TouchHandler;

@@ -27,7 +27,7 @@ const IsToastVisibleContext = createContext(false);
 
 const MESSAGE_TIMEOUT_MS = 4000;
 const UNDO_TIMEOUT_MS = 7000;
-/** Clears the tab bar with its summary bar, and a screen's footer button. */
+/** Positions the toast above the tab bar, the summary bar and a screen's footer button. */
 const BOTTOM_OFFSET = 108;
 /** The bottom padding that lets the last row of a tab's list scroll above the toast. */
 export const TOAST_CLEARANCE = 64;
