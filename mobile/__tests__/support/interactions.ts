@@ -14,6 +14,32 @@ export function openTab(name) {
   return pressByRole('tab', name);
 }
 
+export async function openSettings() {
+  await openTab('More');
+  await pressButton('Settings');
+}
+
+export async function openSettingsRow(rowName) {
+  await openSettings();
+  await pressButton(rowName);
+}
+
+/** Sends both presses before the next render. */
+export async function pressButtonTwice(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+export async function triggerAccessibilityAction(name, actionName) {
+  const button = await screen.findByRole('button', { name });
+  await act(
+    async () => void fireEvent(button, 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
+}
+
 export async function enterText(label, text) {
   const input = (await screen.findAllByLabelText(label)).findLast(
     ({ type }) => type === 'TextInput',

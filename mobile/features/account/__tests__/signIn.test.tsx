@@ -7,9 +7,8 @@ import {
   NETWORK_ERROR,
   TEST_EMAIL,
 } from '../../../__tests__/support/apiMock';
-import { enterText, pressButton } from '../../../__tests__/support/interactions';
+import { enterText, openSettings, pressButton } from '../../../__tests__/support/interactions';
 import { renderApp } from '../../../__tests__/support/renderApp';
-import { openSettings } from '../../moves/__tests__/support/moveSupport';
 
 async function openSignInOnFreshInstall() {
   const { services, api } = createSignedOutServices();

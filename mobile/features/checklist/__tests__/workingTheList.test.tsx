@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildMove, getDateFromToday } from '../../../../dev/samples/recordBuilders';
 import {
   enterText,
@@ -6,6 +6,7 @@ import {
   pressButton,
   pressByRole,
   setAppState,
+  triggerAccessibilityAction,
 } from '../../../__tests__/support/interactions';
 import { renderApp } from '../../../__tests__/support/renderApp';
 
@@ -141,9 +142,7 @@ describe('hiding', () => {
   it('is available as a screen reader action', async () => {
     const { readRecords } = await renderApp();
 
-    fireEvent(screen.getByRole('button', { name: NOTICE_ROW }), 'accessibilityAction', {
-      nativeEvent: { actionName: 'Hide' },
-    });
+    await triggerAccessibilityAction(NOTICE_ROW, 'Hide');
 
     await screen.findByText('1 task hidden');
     expect(await readRecords('task')).toMatchObject([{ hidden: true }]);

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildCost } from '../../../../dev/samples/recordBuilders';
-import { enterText, pressButton, pressByRole } from '../../../__tests__/support/interactions';
-import { DEPOSIT, openCosts, pressButtonTwice, TRUCK } from './support/openCosts';
+import {
+  enterText,
+  pressButton,
+  pressButtonTwice,
+  pressByRole,
+} from '../../../__tests__/support/interactions';
+import { DEPOSIT, openCosts, TRUCK } from './support/openCosts';
 
 const GERMAN = { currency: 'EUR', locale: { languageTag: 'de-DE', decimalSeparator: ',' } };
 

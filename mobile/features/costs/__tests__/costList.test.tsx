@@ -6,9 +6,10 @@ import {
   openTab,
   pressButton,
   pressByRole,
+  triggerAccessibilityAction,
 } from '../../../__tests__/support/interactions';
 import { renderApp } from '../../../__tests__/support/renderApp';
-import { DEPOSIT, openCosts, triggerRowAction, TRUCK } from './support/openCosts';
+import { DEPOSIT, openCosts, TRUCK } from './support/openCosts';
 
 it('shows the empty state without costs', async () => {
   await openCosts([]);
@@ -46,14 +47,14 @@ it('filters the rows but not the totals', async () => {
 it('pays a cost in full from its row', async () => {
   await openCosts([TRUCK]);
 
-  await triggerRowAction(/^Truck/, 'Paid in full');
+  await triggerAccessibilityAction(/^Truck/, 'Paid in full');
 
   expect(await screen.findByRole('button', { name: /^Truck, \$800.00, Paid/ })).toBeOnTheScreen();
 });
 
 it.each(['Paid in full', 'Delete'])('undoes the row action "%s"', async (actionName) => {
   await openCosts([TRUCK]);
-  await triggerRowAction(/^Truck/, actionName);
+  await triggerAccessibilityAction(/^Truck/, actionName);
 
   await pressButton('Undo');
 

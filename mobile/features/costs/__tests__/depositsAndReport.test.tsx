@@ -1,8 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildCost } from '../../../../dev/samples/recordBuilders';
-import { enterText, pressButton, setAppState } from '../../../__tests__/support/interactions';
+import {
+  enterText,
+  pressButton,
+  pressButtonTwice,
+  setAppState,
+} from '../../../__tests__/support/interactions';
 import { COLORS } from '../../../shared/theme';
-import { DEPOSIT, openCosts, pressButtonTwice, TRUCK } from './support/openCosts';
+import { DEPOSIT, openCosts, TRUCK } from './support/openCosts';
 
 describe('deposits', () => {
   beforeEach(async () => {

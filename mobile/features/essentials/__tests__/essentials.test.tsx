@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildMove } from '../../../../dev/samples/recordBuilders';
 import {
   enterText,
   openTab,
   pressButton,
+  pressButtonTwice,
   pressByRole,
 } from '../../../__tests__/support/interactions';
 import { renderApp } from '../../../__tests__/support/renderApp';
@@ -76,12 +77,8 @@ it('adds one item on a double press', async () => {
   const { readRecords } = await renderEssentials();
   await pressButton('Add item');
   await enterText('Item', 'Umbrella');
-  const saveButton = screen.getByRole('button', { name: 'Save item' });
 
-  await act(async () => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
+  await pressButtonTwice('Save item');
 
   expect(await readRecords('essentialItem')).toHaveLength(1);
 });

@@ -1,17 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { pressButton, pressByRole } from '../../../__tests__/support/interactions';
+import {
+  pressButton,
+  pressButtonTwice,
+  pressByRole,
+  triggerAccessibilityAction,
+} from '../../../__tests__/support/interactions';
 import { renderBoard } from './support/renderBoard';
 
 function findFirstCard(statusLabel) {
   return screen.findByRole('button', { name: `Box 1, Kitchen, ${statusLabel}` });
-}
-
-function pressTwice(card) {
-  return act(async () => {
-    fireEvent.press(card);
-    fireEvent.press(card);
-  });
 }
 
 it('advances a box from packed to unpacked in four presses', async () => {
@@ -28,7 +26,7 @@ it('advances a box from packed to unpacked in four presses', async () => {
 it('advances one step with one haptic for each press before the next render', async () => {
   const { services } = await renderBoard(['packed']);
 
-  await pressTwice(await findFirstCard('Packed'));
+  await pressButtonTwice('Box 1, Kitchen, Packed');
 
   expect(await findFirstCard('Unloaded')).toBeOnTheScreen();
   expect(services.device.playedHaptics).toEqual(['light', 'light']);
@@ -73,17 +71,15 @@ it('reverts one step on a long press', async () => {
 
 it('reverts one step on the accessibility action', async () => {
   await renderBoard(['loaded']);
-  const card = await findFirstCard('Loaded');
-  const nativeEvent = { actionName: 'Move back to Packed' };
 
-  await act(async () => fireEvent(card, 'accessibilityAction', { nativeEvent }));
+  await triggerAccessibilityAction('Box 1, Kitchen, Loaded', 'Move back to Packed');
 
   expect(await findFirstCard('Packed')).toBeOnTheScreen();
 });
 
 it('reverts only the last of two overlapping presses on Undo', async () => {
   await renderBoard(['packed']);
-  await pressTwice(await findFirstCard('Packed'));
+  await pressButtonTwice('Box 1, Kitchen, Packed');
 
   await pressButton('Undo');
 

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildCustomTask } from '../../../../dev/samples/recordBuilders';
 import {
-  openTab,
+  openSettings,
   pressButton,
   pressByRole,
   setAppState,
@@ -23,11 +23,6 @@ async function enableReminders() {
   await pressButton('Remind me');
   await waitFor(() => expect(notifications.getSchedule()).not.toEqual([]));
   return notifications;
-}
-
-async function openSettings() {
-  await openTab('More');
-  await pressButton(/^Settings/);
 }
 
 it('schedules reminders when the offer after the first completed task is accepted', async () => {

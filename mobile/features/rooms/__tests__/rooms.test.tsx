@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildBox, buildRoom } from '../../../../dev/samples/recordBuilders';
-import { enterText, pressButton, pressByRole } from '../../../__tests__/support/interactions';
+import {
+  enterText,
+  openSettingsRow,
+  pressButton,
+  pressByRole,
+} from '../../../__tests__/support/interactions';
 import { renderApp } from '../../../__tests__/support/renderApp';
-import { openSettingsRow } from '../../moves/__tests__/support/moveSupport';
 
 const KITCHEN = buildRoom({ id: 'kitchen' });
 const OFFICE = buildRoom({ id: 'office', name: 'Office', color: 'blue', sortIndex: 1 });

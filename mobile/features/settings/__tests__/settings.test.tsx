@@ -2,14 +2,15 @@ import { countDaysBetween } from '@boxturtle/domain';
 import { screen } from '@testing-library/react-native';
 import uniq from 'lodash/uniq';
 import { buildCost, buildMove, getDateFromToday } from '../../../../dev/samples/recordBuilders';
-import { enterText, pressButton, pressByRole } from '../../../__tests__/support/interactions';
-import { renderApp } from '../../../__tests__/support/renderApp';
 import {
+  enterText,
   openSettings,
   openSettingsRow,
-  readTasks,
-  selectDate,
-} from '../../moves/__tests__/support/moveSupport';
+  pressButton,
+  pressByRole,
+} from '../../../__tests__/support/interactions';
+import { renderApp } from '../../../__tests__/support/renderApp';
+import { readTasks, selectDate } from '../../moves/__tests__/support/moveSupport';
 
 const LEASE_TASK_TITLE = 'Read your lease’s move-out terms';
 

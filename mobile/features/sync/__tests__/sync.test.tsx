@@ -14,12 +14,12 @@ import {
 } from '../../../__tests__/support/apiMock';
 import {
   enterText,
+  openSettings,
   openTab,
   pressButton,
   setAppState,
 } from '../../../__tests__/support/interactions';
 import { renderApp } from '../../../__tests__/support/renderApp';
-import { openSettings } from '../../moves/__tests__/support/moveSupport';
 
 const SYNC_OFF_TEXT = 'Sync off – data on this device only';
 const LATER_INSTANT = '2026-06-01T00:00:00.000Z';

@@ -1,4 +1,3 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildCost, buildMove } from '../../../../../dev/samples/recordBuilders';
 import { openTab } from '../../../../__tests__/support/interactions';
 import { createTestServices, renderApp } from '../../../../__tests__/support/renderApp';
@@ -20,20 +19,4 @@ export async function openCosts(costs, { isPremium = false, currency = 'USD', lo
   const app = await renderApp({ records, isPremium, services });
   await openTab('Costs');
   return app;
-}
-
-/** Triggers a swipe action through its screen reader equivalent. */
-export async function triggerRowAction(name, actionName) {
-  const row = await screen.findByRole('button', { name });
-  await act(
-    async () => void fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } }),
-  );
-}
-
-export async function pressButtonTwice(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
 }

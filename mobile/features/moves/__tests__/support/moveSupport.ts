@@ -1,7 +1,7 @@
 import { formatDate, generateTasks } from '@boxturtle/domain';
 import { screen } from '@testing-library/react-native';
 import { getDateFromToday } from '../../../../../dev/samples/recordBuilders';
-import { openTab, pressButton, pressByRole } from '../../../../__tests__/support/interactions';
+import { pressButton, pressByRole } from '../../../../__tests__/support/interactions';
 
 /** Presses `monthButtonName` until the calendar shows today + `dayCount`, and selects that date. */
 export async function selectDate(dayCount, monthButtonName = 'Next month') {
@@ -9,16 +9,6 @@ export async function selectDate(dayCount, monthButtonName = 'Next month') {
   await screen.findByRole('button', { name: monthButtonName });
   while (!screen.queryByText(formatDate(date, 'monthYear'))) await pressButton(monthButtonName);
   await pressByRole('radio', new RegExp(formatDate(date, 'full')));
-}
-
-export async function openSettings() {
-  await openTab('More');
-  await pressButton('Settings');
-}
-
-export async function openSettingsRow(rowName) {
-  await openSettings();
-  await pressButton(rowName);
 }
 
 /** Returns the moving list that the stored records of the only move generate. */
