@@ -42,12 +42,19 @@ it('stores one row for a default item when it is packed', async () => {
   expect(await readRecords('essentialItem')).toMatchObject([{ id: 'move-1:keys', packed: true }]);
 });
 
-it('confirms a packed item with a haptic and the progress count', async () => {
-  const { services } = await renderEssentials();
+it('counts a packed item in the progress', async () => {
+  await renderEssentials();
 
   await pressByRole('checkbox', ITEM_NAME);
 
   expect(await screen.findByText(/^1 of \d+ packed$/)).toBeOnTheScreen();
+});
+
+it('plays a light haptic for a packed item', async () => {
+  const { services } = await renderEssentials();
+
+  await pressByRole('checkbox', ITEM_NAME);
+
   expect(services.device.playedHaptics).toEqual(['light']);
 });
 

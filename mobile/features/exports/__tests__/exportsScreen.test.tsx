@@ -51,12 +51,19 @@ async function startLargeInventory() {
   return { services, resolveRead: () => act(async () => resolvePendingRead(null)) };
 }
 
-it('shares an inventory in which markup stays text', async () => {
+it('names the inventory file after the move', async () => {
   const services = await openExports();
 
-  const { fileName, html } = await sharePdf(services, 'Inventory');
+  const { fileName } = await sharePdf(services, 'Inventory');
 
   expect(fileName).toBe('Inventory - Maple Street.pdf');
+});
+
+it('escapes markup in the inventory', async () => {
+  const services = await openExports();
+
+  const { html } = await sharePdf(services, 'Inventory');
+
   expect(html).toContain('&lt;b&gt;mugs&lt;/b&gt;');
 });
 
@@ -73,18 +80,23 @@ it('embeds the thumbnails that are on the device and counts the rest', async () 
   expect(html).toContain('<b>1 of 2</b>Photos');
 });
 
-it.each([true, false])(
-  'exports box statuses only with premium (isPremium %s)',
-  async (isPremium) => {
+describe.each([true, false])('with isPremium %s', (isPremium) => {
+  it('includes box statuses in the inventory only with premium', async () => {
     const services = await openExports({ isPremium });
 
-    await pressButton(/^Share spreadsheet: Boxes/);
     const { html } = await sharePdf(services, 'Inventory');
 
     expect(html.includes('Loaded')).toBe(isPremium);
+  });
+
+  it('includes box statuses in the CSV file only with premium', async () => {
+    const services = await openExports({ isPremium });
+
+    await pressButton(/^Share spreadsheet: Boxes/);
+
     expect(services.sharing.sharedTextFiles[0].text.includes('Loaded')).toBe(isPremium);
-  },
-);
+  });
+});
 
 it('shows the progress of a large inventory', async () => {
   await startLargeInventory();

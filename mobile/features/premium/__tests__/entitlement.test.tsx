@@ -21,6 +21,13 @@ async function openMoreTabWithAccountPremium() {
   return api;
 }
 
+async function openSampleBoard() {
+  const { services } = await openMoreTab({ records: buildSampleMove(), isPremium: true });
+  await pressButton('Move Day');
+  await screen.findByLabelText('Loaded, 6 boxes');
+  return services.billing;
+}
+
 describe('the store entitlement', () => {
   it('survives a restart while the store is unreachable', async () => {
     const { services, restartApp } = await openMoreTab({ isPremium: true });
@@ -44,16 +51,20 @@ describe('the store entitlement', () => {
     expect(await screen.findByText(/^Paid through /)).toBeOnTheScreen();
   });
 
-  it('hides box statuses at expiry and restores them with a new purchase', async () => {
-    const { services } = await openMoreTab({ records: buildSampleMove(), isPremium: true });
-    await pressButton('Move Day');
-    await screen.findByLabelText('Loaded, 6 boxes');
+  it('hides box statuses at expiry', async () => {
+    const billing = await openSampleBoard();
 
-    await act(services.billing.expirePremium);
-    const columnAfterExpiry = screen.queryByLabelText('Loaded, 6 boxes');
-    await act(services.billing.grantPremium);
+    await act(billing.expirePremium);
 
-    expect(columnAfterExpiry).toBeNull();
+    expect(screen.queryByLabelText('Loaded, 6 boxes')).toBeNull();
+  });
+
+  it('restores box statuses with a new purchase', async () => {
+    const billing = await openSampleBoard();
+    await act(billing.expirePremium);
+
+    await act(billing.grantPremium);
+
     expect(await screen.findByLabelText('Loaded, 6 boxes')).toBeOnTheScreen();
   });
 });

@@ -42,12 +42,20 @@ function launchWithLink(url) {
 }
 
 describe('scanner', () => {
-  it('opens the scanned box and stops the camera', async () => {
+  it('opens the scanned box', async () => {
     const services = await renderScanner();
 
     await emitFrames(services, ['boxturtle://box/coffee']);
 
     expect(await screen.findByDisplayValue('Coffee maker')).toBeOnTheScreen();
+  });
+
+  it('stops the camera while the scanned box is open', async () => {
+    const services = await renderScanner();
+
+    await emitFrames(services, ['boxturtle://box/coffee']);
+    await screen.findByDisplayValue('Coffee maker');
+
     expect(services.scanner.isViewMounted()).toBe(false);
   });
 
