@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { openApp } from '../dev/automation/openApp';
-import { enterText, openTab, pressButton, pressByRole } from './support/interactions';
+import { enterText, openMenuEntry, pressButton, pressByRole } from './support/interactions';
 
 const TASK_TITLE = 'Read your lease’s move-out terms';
 const MOVING_DATE_LABEL = 'Tuesday, March 9, 2027';
@@ -39,8 +39,7 @@ for (const [timezoneId, instant] of [
 
     test('a moving date saved three times is unchanged', async ({ page }) => {
       await createApartmentMove(page, instant);
-      await openTab(page, 'More');
-      await pressButton(page, 'Settings');
+      await openMenuEntry(page, 'Settings');
 
       for (let saveCount = 0; saveCount < 3; saveCount += 1) {
         await pressButton(page, `Moving date, ${MOVING_DATE_LABEL}`);

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import { openApp } from '../dev/automation/openApp';
 import { buildSampleMove } from '../dev/samples/sampleMove';
-import { openTab, pressButton, pressByRole } from './support/interactions';
+import { openMenuEntry, openTab, pressButton, pressByRole } from './support/interactions';
 import { signIn } from './support/signIn';
 
 async function readPngSize(filePath) {
@@ -37,8 +37,7 @@ async function signInWithPremium(page) {
 
 test('a purchase unlocks a share card of 1,080 by 1,350 pixels', async ({ page }) => {
   await openApp(page, { records: buildSampleMove() });
-  await openTab(page, 'More');
-  await pressButton(page, 'Share card, locked');
+  await openMenuEntry(page, 'Share card, locked');
   await pressButton(page, 'Get Premium');
   const imagePath = test.info().outputPath('card.png');
 

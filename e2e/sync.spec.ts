@@ -3,7 +3,7 @@ import { expect, test as baseTest } from '@playwright/test';
 import { openApp } from '../dev/automation/openApp';
 import { buildMove } from '../dev/samples/recordBuilders';
 import { buildSampleMove } from '../dev/samples/sampleMove';
-import { openTab, pressButton, pressByRole } from './support/interactions';
+import { openMenuEntry, openTab, pressButton, pressByRole } from './support/interactions';
 import { signIn } from './support/signIn';
 import { signInFromWelcome } from './support/signInScreen';
 
@@ -26,8 +26,7 @@ function waitForPush(page, text) {
 }
 
 async function openNewHomeSetup(page) {
-  await openTab(page, 'More');
-  await pressButton(page, /^New home setup/i);
+  await openMenuEntry(page, /^New home setup/i);
 }
 
 test('a New Home Setup task completed on one device is done on the other after one sync', async ({

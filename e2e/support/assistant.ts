@@ -1,8 +1,7 @@
-import { enterText, openTab, pressButton } from './interactions';
+import { enterText, openMenuEntry, pressButton } from './interactions';
 
 export async function openAssistant(page) {
-  await openTab(page, 'More');
-  await pressButton(page, /^Assistant/);
+  await openMenuEntry(page, /^Assistant/);
 }
 
 export async function askQuestion(page, text) {

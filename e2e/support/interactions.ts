@@ -26,6 +26,11 @@ export function openTab(page, name) {
   return pressByRole(page, 'tab', name);
 }
 
+export async function openMenuEntry(page, name) {
+  await openTab(page, 'More');
+  await pressButton(page, name);
+}
+
 export function enterText(page, label, text) {
   return page
     .getByLabel(label, { exact: true })

@@ -1,8 +1,7 @@
-import { enterText, openTab, pressButton } from './interactions';
+import { enterText, openMenuEntry } from './interactions';
 
 export async function openMoveDayBoard(page) {
-  await openTab(page, 'More');
-  await pressButton(page, /^Move Day/);
+  await openMenuEntry(page, /^Move Day/);
 }
 
 export async function scanCode(page, text) {

@@ -1,15 +1,13 @@
-import { openTab, pressButton } from './interactions';
+import { openMenuEntry, pressButton } from './interactions';
 
 export const PIXELS_PER_POINT = 96 / 72;
 
 export async function openLabels(page) {
-  await openTab(page, 'More');
-  await pressButton(page, /^Labels/);
+  await openMenuEntry(page, /^Labels/);
 }
 
 export async function openExports(page) {
-  await openTab(page, 'More');
-  await pressButton(page, /^Exports/);
+  await openMenuEntry(page, /^Exports/);
 }
 
 /** Prints `documentName` and returns a new page that shows the printed HTML. */

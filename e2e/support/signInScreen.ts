@@ -1,10 +1,5 @@
-import { enterText, openTab, pressButton } from './interactions';
+import { enterText, pressButton } from './interactions';
 import { readCode } from './signIn';
-
-export async function openSettings(page) {
-  await openTab(page, 'More');
-  await pressButton(page, /^Settings/);
-}
 
 export async function submitEmail(page, email) {
   await enterText(page, 'Email', email);

@@ -1,7 +1,7 @@
 import { buildSampleMove } from '../../../dev/samples/sampleMove';
-import { enterText, openTab, pressButton } from '../../support/interactions';
+import { enterText, openMenuEntry, pressButton } from '../../support/interactions';
 import { generateEmail, signIn } from '../../support/signIn';
-import { openSettings, signInFromWelcome, submitEmail } from '../../support/signInScreen';
+import { signInFromWelcome, submitEmail } from '../../support/signInScreen';
 
 function generateLongEmail() {
   return `alexandria.featherstonehaugh.household.${generateEmail()}`;
@@ -15,7 +15,7 @@ function buildMoveWithOversizedBox() {
 
 async function openSyncSection(page, email) {
   await signIn(page, email);
-  await openSettings(page);
+  await openMenuEntry(page, 'Settings');
   await page.getByText('Sync and account').evaluate((label) => label.scrollIntoView());
 }
 
@@ -56,8 +56,7 @@ export default [
     name: 'synced',
     navigate: async (page) => {
       await signIn(page);
-      await openTab(page, 'More');
-      await pressButton(page, /^Your account/);
+      await openMenuEntry(page, /^Your account/);
     },
   },
   {

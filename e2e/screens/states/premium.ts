@@ -1,15 +1,10 @@
 import { buildCost, buildMove, getDateFromToday } from '../../../dev/samples/recordBuilders';
-import { openTab, pressButton } from '../../support/interactions';
+import { openMenuEntry, openTab, pressButton } from '../../support/interactions';
 
 const LONGEST_TEXT_RECORDS = {
   move: [buildMove({ name: 'W'.repeat(40), movingDate: getDateFromToday(0) })],
   cost: [buildCost({ paidCents: 99_999_999_999 })],
 };
-
-async function openMenuEntry(page, name) {
-  await openTab(page, 'More');
-  await pressButton(page, name);
-}
 
 export default [
   { name: 'more', navigate: (page) => openTab(page, 'More') },

@@ -1,6 +1,6 @@
 import { buildMove, buildRoom, getDateFromToday } from '../../../dev/samples/recordBuilders';
 import { buildSampleMove } from '../../../dev/samples/sampleMove';
-import { openTab, pressButton, pressByRole } from '../../support/interactions';
+import { openMenuEntry, pressButton, pressByRole } from '../../support/interactions';
 
 const LONGEST_MOVE_NAME = 'Grandma Wilhelmina’s move to Walla Walla';
 const LONGEST_ROOM_NAME = 'Wilhelmina’s woodworking space';
@@ -27,8 +27,7 @@ const MULTIPLE_MOVE_RECORDS = buildRecords({
 });
 
 async function openSettings(page, rowName) {
-  await openTab(page, 'More');
-  await pressButton(page, /^Settings/);
+  await openMenuEntry(page, /^Settings/);
   if (rowName) await pressButton(page, rowName);
 }
 
