@@ -1,3 +1,4 @@
+import { MAX_RECORD_DATA_BYTES } from '@boxturtle/domain';
 import { buildSampleMove } from '../../../dev/samples/sampleMove';
 import { enterText, openMenuEntry, pressButton } from '../../support/interactions';
 import { generateEmail, signIn } from '../../support/signIn';
@@ -10,7 +11,8 @@ function generateLongEmail() {
 function buildMoveWithOversizedBox() {
   const records = buildSampleMove();
   const [firstBox, ...otherBoxes] = records.box;
-  return { ...records, box: [{ ...firstBox, padding: 'x'.repeat(200_000) }, ...otherBoxes] };
+  const padding = 'x'.repeat(MAX_RECORD_DATA_BYTES);
+  return { ...records, box: [{ ...firstBox, padding }, ...otherBoxes] };
 }
 
 async function openSyncSection(page, email) {
