@@ -1,4 +1,4 @@
-import { useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 import ReanimatedSwipeable, {
   SwipeDirection,
@@ -54,6 +54,11 @@ function ActionPanel({ label, icon, tint }: SwipeAction): ReactElement {
 export function SwipeRow({ leadingAction, trailingAction, children }: SwipeRowProps): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [hasBeenDragged, setHasBeenDragged] = useState(false);
+
+  // Until the first drag an empty view of the same width keeps the row cheap to mount.
+  const renderPanel = (action: SwipeAction): ReactElement =>
+    hasBeenDragged ? <ActionPanel {...action} /> : <View style={styles.panel} />;
 
   const triggerAction = (direction: SwipeDirection): void => {
     swipeableRef.current?.close();
@@ -67,8 +72,9 @@ export function SwipeRow({ leadingAction, trailingAction, children }: SwipeRowPr
       rightThreshold={72}
       overshootLeft={false}
       overshootRight={false}
-      renderLeftActions={leadingAction && (() => <ActionPanel {...leadingAction} />)}
-      renderRightActions={trailingAction && (() => <ActionPanel {...trailingAction} />)}
+      renderLeftActions={leadingAction && (() => renderPanel(leadingAction))}
+      renderRightActions={trailingAction && (() => renderPanel(trailingAction))}
+      onSwipeableOpenStartDrag={() => setHasBeenDragged(true)}
       onSwipeableWillOpen={triggerAction}
       childrenContainerStyle={styles.row}
     >
