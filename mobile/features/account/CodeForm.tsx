@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE_LENGTH, tokenRequestSchema } from '@boxturtle/domain';
+import { normalizeDigits, SIGN_IN_CODE_LENGTH, tokenRequestSchema } from '@boxturtle/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -30,7 +30,7 @@ export function CodeForm({ email, onEditEmail }: CodeFormProps): ReactElement {
 
   // `maxLength` would truncate a pasted "123 456" before its space is removed.
   const changeCode = (text: string): void => {
-    const digits = text.replace(/\D/g, '');
+    const digits = normalizeDigits(text).replace(/\D/g, '');
     setValue('code', digits.slice(0, SIGN_IN_CODE_LENGTH));
     clearErrors('code');
     if (digits.length === SIGN_IN_CODE_LENGTH) void submitForm();

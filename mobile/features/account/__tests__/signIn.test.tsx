@@ -64,16 +64,19 @@ it.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
-it('submits a pasted code at once, with the normalized email', async () => {
-  const api = await openSignInOnFreshInstall();
-  await submitEmail(' Mover@Example.com ');
+it.each([' 123 456\n', '١٢٣٤٥٦'])(
+  'submits the code %p at once, with the normalized email',
+  async (text) => {
+    const api = await openSignInOnFreshInstall();
+    await submitEmail(' Mover@Example.com ');
 
-  await enterText('Six-digit code', ' 123 456\n');
+    await enterText('Six-digit code', text);
 
-  expect(api.listRequests('POST /auth/token')).toMatchObject([
-    { body: { email: 'mover@example.com', code: '123456' } },
-  ]);
-});
+    expect(api.listRequests('POST /auth/token')).toMatchObject([
+      { body: { email: 'mover@example.com', code: '123456' } },
+    ]);
+  },
+);
 
 it('shows the error of a wrong code', async () => {
   const api = await openSignInOnFreshInstall();
