@@ -10,7 +10,7 @@ interface Tap {
   timestamp: number;
 }
 
-export const DOUBLE_TAP_INTERVAL_MS = 350;
+export const DOUBLE_TAP_INTERVAL_MS = 300;
 export const DOUBLE_TAP_RADIUS = 16;
 
 let previousTap: Tap | undefined;
