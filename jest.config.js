@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -38,6 +40,8 @@ function createPhoneProject(platform, directoryPattern) {
 }
 
 module.exports = {
+  // More workers could exceed PostgreSQL's default of 100 connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 60_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [

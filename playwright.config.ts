@@ -6,6 +6,7 @@ const previewPort = process.env.PREVIEW_PORT ?? '8090';
 export default defineConfig({
   timeout: 60_000,
   expect: { timeout: 15_000 },
+  workers: 2,
   fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',
