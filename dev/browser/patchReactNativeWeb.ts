@@ -20,12 +20,16 @@ function addSheetInputMethods(): void {
   });
 }
 
-/** A browser scrolls the page to an input that receives focus while its sheet is sliding in. */
-function preventSheetFocusScroll(): void {
-  HTMLInputElement.prototype.focus = function (options) {
-    const preventScroll = this.closest('[role="dialog"]') !== null;
-    HTMLElement.prototype.focus.call(this, { preventScroll, ...options });
-  };
+/** A browser scrolls a sheet's clipping container to reveal an input while the sheet slides in. */
+function preventSheetContainerScroll(): void {
+  addEventListener(
+    'scroll',
+    ({ target }) => {
+      if (!(target instanceof HTMLElement) || !target.querySelector('[role="dialog"]')) return;
+      if (getComputedStyle(target).overflowY === 'hidden') target.scrollTop = 0;
+    },
+    true,
+  );
 }
 
 /** A mouse drag ends with a click event, which would open the row that it swiped. */
@@ -45,7 +49,7 @@ function suppressClickAfterDrag(): void {
 
 export function patchReactNativeWeb(): void {
   addSheetInputMethods();
-  preventSheetFocusScroll();
+  preventSheetContainerScroll();
   suppressClickAfterDrag();
   document.head.append(Object.assign(document.createElement('style'), { textContent: STYLES }));
 }
