@@ -97,7 +97,7 @@ export class RecordWriter {
     const { id, deleted, updatedAt: previousUpdatedAt, ...data } = version;
     const updatedAt = getNextUpdatedAt(previousUpdatedAt, this.now);
     const row = convertChangeToRow({ recordType, id, updatedAt, deleted, data }, true);
-    await assertWritePermitted(this.database, this.permissions, row);
+    await assertWritePermitted(this.database, this.permissions, row, previous);
     await this.transaction.saveRows([row]);
     return convertRowToRecord(row);
   }

@@ -5,11 +5,15 @@ import {
   PremiumRequiredError,
   type LimitedResource,
   type PremiumFeature,
+  type RecordByType,
+  type RecordType,
 } from '@boxturtle/domain';
 import type { Database } from './database';
-import { findRecord, listRecords } from './recordQueries';
+import { listRecords } from './recordQueries';
 import { convertRowToRecord } from './recordRows';
 import type { RecordRow } from './schema';
+
+type StoredRecord = RecordByType[RecordType];
 
 export interface WritePermissions {
   isPremium: boolean;
@@ -47,26 +51,26 @@ async function findCreationRestriction(
   }
 }
 
-async function isChangeToPremiumMoveType(database: Database, row: RecordRow): Promise<boolean> {
+function isChangeToPremiumMoveType(row: RecordRow, previous: StoredRecord | undefined): boolean {
   if (row.recordType !== 'move') return false;
   const { moveType } = convertRowToRecord<'move'>(row);
-  const previous = await findRecord(database, 'move', row.id);
-  return isPremiumMoveType(moveType) && moveType !== previous?.moveType;
+  const previousMoveType = previous && 'moveType' in previous ? previous.moveType : undefined;
+  return isPremiumMoveType(moveType) && moveType !== previousMoveType;
 }
 
 async function findRestriction(
   database: Database,
   activeMoveId: string | null,
   row: RecordRow,
+  previous: StoredRecord | undefined,
 ): Promise<PremiumFeature | null> {
   if (row.recordType === 'move' && row.deleted) return null;
 
-  const previous = await findRecord(database, row.recordType, row.id);
   const isCreation = !row.deleted && (previous === undefined || previous.deleted);
   const isInactiveMove = activeMoveId !== null && row.moveId !== activeMoveId;
   if (isInactiveMove) return row.recordType === 'move' && isCreation ? 'moves' : 'inactiveMove';
   if (row.recordType === 'boxStatus') return 'moveDay';
-  if (await isChangeToPremiumMoveType(database, row)) return 'moveTypes';
+  if (isChangeToPremiumMoveType(row, previous)) return 'moveTypes';
   return isCreation ? findCreationRestriction(database, row) : null;
 }
 
@@ -75,8 +79,9 @@ export async function assertWritePermitted(
   database: Database,
   { isPremium, activeMoveId }: WritePermissions,
   row: RecordRow,
+  previous: StoredRecord | undefined,
 ): Promise<void> {
   if (isPremium) return;
-  const restrictedFeature = await findRestriction(database, activeMoveId, row);
+  const restrictedFeature = await findRestriction(database, activeMoveId, row, previous);
   if (restrictedFeature !== null) throw new PremiumRequiredError(restrictedFeature);
 }
